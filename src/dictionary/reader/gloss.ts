@@ -126,8 +126,11 @@ export async function glossAt(bundle: Bundle, text: string, start: number): Prom
   return glosses.find(({ token }) => token.start === start);
 }
 
-/** The headwords of a text, in the order of their first use. */
-export async function vocabularyOf(bundle: Bundle, text: string): Promise<Word[]> {
+/** The headwords of a text in the order of their first use, and the words that have none. */
+export async function vocabularyOf(
+  bundle: Bundle,
+  text: string,
+): Promise<{ words: Word[]; missing: string[] }> {
   const glosses = await glossWords(bundle, text);
   const words = glosses.flatMap(({ token, phrases, readings }, index) => {
     // In a word list, each line gives a dictionary form: there "zāles" is the medicine.
@@ -140,5 +143,11 @@ export async function vocabularyOf(bundle: Bundle, text: string): Promise<Word[]
       readings.find(({ word }) => clean(word.lemma) === clean(token.text));
     return [...phrases, ...(listed ? [listed] : readings.slice(0, 1)).map(({ word }) => word)];
   });
-  return [...new Map(words.map((word) => [word.id, word])).values()];
+  const missing = glosses
+    .filter(({ readings, phrases }) => readings.length + phrases.length === 0)
+    .map(({ token }) => token.text);
+  return {
+    words: [...new Map(words.map((word) => [word.id, word])).values()],
+    missing: [...new Set(missing)],
+  };
 }

@@ -21,19 +21,15 @@ const joinTags = (...tags: string[]) => tags.filter(Boolean).join('.');
  * and `-` is a form that this stem does not make.
  */
 export function row(slots: readonly string[], endings: string): Table {
-  return endings
-    .split(' ')
-    .flatMap((cell, place) =>
-      cell === '-'
-        ? []
-        : cell
-            .split('/')
-            .map((ending) => ({
-              prefix: '',
-              ending: ending === '0' ? '' : ending,
-              tags: slots[place] ?? '',
-            })),
-    );
+  return endings.split(' ').flatMap((cell, place) =>
+    cell === '-'
+      ? []
+      : cell.split('/').map((ending) => ({
+          prefix: '',
+          ending: ending === '0' ? '' : ending,
+          tags: slots[place] ?? '',
+        })),
+  );
 }
 
 export const single = (tags: string, endings: string): Table => row([tags], endings);
