@@ -1,0 +1,2 @@
+export { SearchScreen as default } from '@/screens/search/search-screen';
+export { ErrorBoundary } from '@/ui/dead-ends';

@@ -1,0 +1,2 @@
+export { StudyScreen as default } from '@/screens/study/study-screen';
+export { ErrorBoundary } from '@/ui/dead-ends';

@@ -1,0 +1,2 @@
+export { EndingsScreen as default } from '@/screens/endings/endings-screen';
+export { ErrorBoundary } from '@/ui/dead-ends';

@@ -1,0 +1,2 @@
+export { InflectionScreen as default } from '@/screens/inflection/inflection-screen';
+export { ErrorBoundary } from '@/ui/dead-ends';

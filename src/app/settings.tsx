@@ -1,0 +1,2 @@
+export { SettingsScreen as default } from '@/screens/settings/settings-screen';
+export { ErrorBoundary } from '@/ui/dead-ends';

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import type { Settings } from '@/storage/records';
+import { openServices, type Databases, type Services } from '@/storage/services';
+import { StartError, type StartFault } from '@/storage/start-error';
+import type { Toast } from '@/ui/toast';
+
+export type OpenDatabases = (onWaiting: () => void) => Promise<Databases>;
+
+export interface Start {
+  services?: Services;
+  waiting?: boolean;
+  fault?: StartFault;
+}
+
+export function useStart(open: OpenDatabases, defaults: Settings, toast: (toast: Toast) => void) {
+  const [start, setStart] = useState<Start>({});
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    open(() => setStart({ waiting: true }))
+      .then((databases) =>
+        openServices(databases, defaults, (trouble) => toast({ message: `storage.${trouble}` })),
+      )
+      .then(
+        (services) => setStart({ services }),
+        (error: unknown) => setStart({ fault: error instanceof StartError ? error.fault : 'dictionary' }),
+      );
+  }, [open, defaults, toast, attempt]);
+
+  function retry() {
+    setStart({});
+    setAttempt(attempt + 1);
+  }
+  return { ...start, retry };
+}

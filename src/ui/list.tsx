@@ -1,0 +1,48 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useI18n } from '@/i18n/use-i18n';
+
+interface Props<T> {
+  items: readonly T[];
+  keyOf: (item: T, index: number) => string | number;
+  render: (item: T) => ReactNode;
+  header?: ReactElement;
+  /** Rows are drawn again when this changes. */
+  extraData?: unknown;
+  /** The list goes back to its top when this changes. */
+  topKey?: string;
+  /** An estimate, which decides how many rows are drawn at first. */
+  rowHeight?: number;
+}
+
+export function List<T>({ items, keyOf, render, header, extraData, topKey, rowHeight = 72 }: Props<T>) {
+  // A hidden list has no height, and would mount every row if its data changed.
+  const focused = useIsFocused();
+  const [shown, setShown] = useState(focused ? items : []);
+  if (focused && shown !== items) setShown(items);
+
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => {
+    if (list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [topKey]);
+
+  const { language } = useI18n();
+  const rowInputs = useMemo(() => [extraData, language], [extraData, language]);
+  return (
+    <LegendList
+      ref={list}
+      data={shown}
+      extraData={rowInputs}
+      keyExtractor={(item, index) => String(keyOf(item, index))}
+      renderItem={({ item }) => render(item)}
+      ListHeaderComponent={header}
+      estimatedItemSize={rowHeight}
+      drawDistance={150}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+    />
+  );
+}
