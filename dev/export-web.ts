@@ -1,7 +1,6 @@
 import { execSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { runCommand } from './command';
-import { makeBundleIfStale } from './make-bundle';
 import { writeServiceWorker } from './service-worker';
 
 /** The browser itself then refuses any request to another origin. */
@@ -10,7 +9,6 @@ const POLICY =
 const HEAD = `<meta http-equiv="Content-Security-Policy" content="${POLICY}" /><script src="/register-sw.js" defer></script>`;
 
 runCommand(async () => {
-  await makeBundleIfStale();
   execSync('npx expo export --platform web', { stdio: 'inherit' });
   writeFileSync(
     'dist/register-sw.js',

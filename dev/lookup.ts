@@ -15,7 +15,7 @@ const choice = <const T extends readonly string[]>(name: string, options: T, usu
   v.optional(v.picklist(options, `--${name} must be one of ${options.join(', ')}`), usual);
 const flag = v.optional(v.boolean(), false);
 
-const Options = v.object({
+const OptionsSchema = v.object({
   lang: choice('lang', TARGET_LANGUAGES, 'en'),
   direction: choice('direction', DIRECTIONS, 'auto'),
   limit: v.pipe(
@@ -29,7 +29,7 @@ const Options = v.object({
   forms: flag,
   all: flag,
 });
-type Options = v.InferOutput<typeof Options>;
+type Options = v.InferOutput<typeof OptionsSchema>;
 
 async function answer(dictionary: Dictionary, query: string, options: Options): Promise<string> {
   const { lang: language, direction, limit } = options;
@@ -66,7 +66,7 @@ runCommand(async () => {
       all: boolean,
     },
   });
-  const parsed = v.safeParse(Options, values);
+  const parsed = v.safeParse(OptionsSchema, values);
   if (!parsed.success) throw new InputError(parsed.issues[0].message);
   const options = parsed.output;
   if (!options.bundle) await makeBundleIfStale();

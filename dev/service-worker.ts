@@ -9,6 +9,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     // Exported fonts sit under a folder named node_modules, which is ignored unless this is set.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 500e6,
+    ignoreURLParametersMatching: [/^(?:platform|hash)$/],
     navigateFallback: '/index.html',
     inlineWorkboxRuntime: true,
     cleanupOutdatedCaches: true,

@@ -4,7 +4,7 @@ import { formsOf, type Form } from '@/latvian/inflection/engine';
 import type { Translate } from './i18n';
 
 /** Each kind of form that has a name of its own, the more particular first. */
-export const VERB_FORMS = [
+const VERB_FORMS = [
   'ptcp.prs.act',
   'ptcp.prs.pass',
   'ptcp.pst.act',

@@ -27,9 +27,13 @@ export type Values = Record<string, string | number>;
 export type Translate = (id: MessageId, values?: Values) => string;
 
 export const CATALOGUES: Record<Language, Catalogue> = { lv, en, ru, uk, lt };
-const DATE_LOCALES = { lv: lvDates, en: enGB, ru: ruDates, uk: ukDates, lt: ltDates };
-
-const DAY_AND_MONTH: Partial<Texts> = { lv: 'd. MMM', lt: 'MMM d' };
+const DATES = {
+  lv: { locale: lvDates, full: 'PPP', dayAndMonth: 'd. MMM' },
+  en: { locale: enGB, full: 'PPP', dayAndMonth: 'd MMM' },
+  ru: { locale: ruDates, full: 'PPP', dayAndMonth: 'd MMM' },
+  uk: { locale: ukDates, full: "d MMMM y 'р.'", dayAndMonth: 'd MMM' },
+  lt: { locale: ltDates, full: 'PPP', dayAndMonth: 'MMM d' },
+};
 
 export const LANGUAGE_NAMES: Texts = {
   lv: 'Latviešu',
@@ -45,12 +49,9 @@ export function createI18n(language: Language) {
   );
   const lingui = setupI18n({ locale: language, messages: { [language]: Object.fromEntries(compiled) } });
   const t: Translate = (id, values) => lingui._(id, values);
-  const formatDate = (iso: string, style: 'full' | 'dayAndMonth' | 'weekday' = 'full') =>
-    format(
-      parseISO(iso),
-      { full: 'PPP', dayAndMonth: DAY_AND_MONTH[language] ?? 'd MMM', weekday: 'EEEEEE' }[style],
-      { locale: DATE_LOCALES[language] },
-    );
+  const { locale, ...patterns } = { ...DATES[language], weekday: 'EEEEEE' };
+  const formatDate = (iso: string, style: keyof typeof patterns = 'full') =>
+    format(parseISO(iso), patterns[style], { locale }).replaceAll(' ', '\u00a0');
   return { language, t, formatDate };
 }
 

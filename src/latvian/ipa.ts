@@ -37,7 +37,7 @@ function transcribeWord(word: string): string {
     .replace(/([sšč])\.s\.$/, '$1')
     .replace(/[tc]\.s\.$/, 'c')
     .replace(/n(?=[kg])/g, 'ŋ')
-    .replace(/(?<=[aāeēæǣiīoōuū])v(?![aāeēæǣiīoōuūjrl])/g, 'u̯')
+    .replace(/(?<=[aeæiou])(?<!ie|uo)v(?![aāeēæǣiīoōuūjrl])/g, 'u̯')
     .replace(/(?<=[aeæou])j(?![aāeēæǣiīoōuū])/g, 'i̯')
     .replace(SOUND, (sound) => (sound === '.' ? '' : (SIGNS[sound] ?? sound)));
   return sounds.includes('ˈ') ? sounds : `ˈ${sounds}`;

@@ -112,5 +112,3 @@ export function createActions({ commit, find, rows, stored }: UserStore, clock =
       commit(() => TABLE_NAMES.map((table) => ({ table, clear: true, put: records[table] }) as Change)),
   };
 }
-
-export type Actions = ReturnType<typeof createActions>;

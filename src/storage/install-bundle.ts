@@ -4,13 +4,12 @@ import { StartError } from './start-error';
 /** The one installed copy of the dictionary, as each platform keeps it. */
 export interface InstalledCopy {
   open(): Promise<{ sql: Sql; close(): Promise<void> }>;
-  /** Replaces the copy, whatever state it is in, with the app's asset. */
+  /** Replaces the copy, whatever state it is in, with the app's asset. A full disk is a StartError. */
   replace(): Promise<void>;
-  freeBytes(): Promise<number>;
 }
 
-/** Room for the asset and for its installed copy. */
-export const NEEDED_MEGABYTES = 80;
+/** Room for the installed copy, with some to spare for the user's records. */
+export const NEEDED_MEGABYTES = 50;
 
 /** The seal is on the file's last page, so an old, empty or half-copied file fails this alike. */
 async function openIfSealed(copy: InstalledCopy, version: string): Promise<Sql | undefined> {
@@ -34,7 +33,5 @@ export async function installBundle(copy: InstalledCopy, version: string): Promi
     }
   }
   if (sql) return sql;
-  const full =
-    /quota|space|disk is full/i.test(String(failure)) || (await copy.freeBytes()) < NEEDED_MEGABYTES * 1e6;
-  throw new StartError(full ? 'diskFull' : 'dictionary', failure);
+  throw failure instanceof StartError ? failure : new StartError('dictionary', failure);
 }

@@ -1,7 +1,7 @@
 import type { Day } from './days';
 import { isMastered, type Card, type CardDirection, type CardState } from './leitner';
 
-export const REVIEW_SIZE = 20;
+const REVIEW_SIZE = 20;
 
 /** `learn` and `type` add new cards after the due ones. */
 export type ReviewMode = 'due' | 'learn' | 'type' | 'missed';

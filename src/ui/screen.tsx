@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '@/i18n/use-i18n';
 import { IconButton } from './button';
 import { Text } from './text';
-import { READABLE_WIDTH, SPACE, useColours } from './theme';
+import { useContentWidth } from './text-scale';
+import { READABLE_WIDTH, SPACE, TOUCH_TARGET, useColours } from './theme';
 
 /** A screen opened by a link has nothing behind it, so back leads to Search. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -21,6 +22,7 @@ interface Props {
 export function Screen({ title, tab, actions, children }: Props) {
   const { t } = useI18n();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const room = useContentWidth() - 2 * TOUCH_TARGET;
   const page = {
     backgroundColor: useColours().paper,
     paddingTop: top,
@@ -35,7 +37,13 @@ export function Screen({ title, tab, actions, children }: Props) {
           {!tab && <IconButton icon="ArrowLeft" tone="ink" label={t('back')} onPress={goBack} />}
           <View style={styles.fill}>
             {title ? (
-              <Text role="heading" size={tab ? 'title' : 'lead'} maxScale={1.3} serif strong>
+              <Text
+                role="heading"
+                size={tab && title.length * 14 < room ? 'title' : 'lead'}
+                maxScale={1.3}
+                serif
+                strong
+              >
                 {title}
               </Text>
             ) : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Language } from '@/dictionary/languages';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useContentWidth } from './text-scale';
 import { RADIUS, SPACE, useColours } from './theme';
 import { Touch } from './touch';
 
@@ -25,6 +26,8 @@ export function Segmented<T extends string>({
   languageOf,
 }: Props<T>) {
   const colours = useColours();
+  // Five options that cannot share a row go three and two, not four and one.
+  const inThrees = useContentWidth() < 350 && options.length > 4;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colours.sunken }]}>
       {options.map((option) => {
@@ -39,6 +42,7 @@ export function Segmented<T extends string>({
             onPress={() => onChange(option)}
             style={[
               styles.option,
+              inThrees && { minWidth: '33%' },
               chosen && { backgroundColor: colours.raised, borderColor: colours.accent },
             ]}
           >

@@ -42,8 +42,8 @@ export function ToastView({ toast }: { toast?: Toast }) {
   return (
     <View role="alert" style={[styles.region, { bottom }]}>
       {toast && (
-        <View style={[styles.toast, { backgroundColor: ink }]}>
-          <Text tone="paper" style={styles.text}>
+        <View style={[styles.toast, toast.undo && styles.wide, { backgroundColor: ink }]}>
+          <Text tone="paper" style={[styles.text, toast.undo && styles.beside]}>
             {text}
           </Text>
           {toast.undo && (
@@ -78,5 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.m,
   },
   text: { paddingVertical: SPACE.m },
+  beside: { flexBasis: '60%', flexGrow: 1 },
+  wide: { width: 420 },
   undo: { textDecorationLine: 'underline' },
 });

@@ -9,7 +9,7 @@ import { probesFor, wordsByProbes } from '../search/latvian-words';
 import type { Word } from '../word';
 import { derivativesOf, prefixed, type Derivative, type SuffixKind } from './derivatives';
 
-export type PrefixKind = VerbPrefix | 'ne' | 'bez' | 'rather' | 'borrowed';
+type PrefixKind = VerbPrefix | 'ne' | 'bez' | 'rather' | 'borrowed';
 
 /** The likely make-up of a word that is no headword. */
 export interface Explanation {

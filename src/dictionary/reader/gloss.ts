@@ -2,7 +2,7 @@ import { clean, fold, isCyrillic, wordsOf } from '@/latvian/text';
 import type { Bundle } from '../bundle';
 import { explain, type Explanation } from '../derivation/explain';
 import { placeOfPosting, wordOfPosting } from '../schema';
-import { matchLatvian } from '../search/latvian-words';
+import { matchCandidates, matchLatvian } from '../search/latvian-words';
 import type { Match } from '../search/match';
 import { phrasePostings } from '../search/phrases';
 import type { Word } from '../word';
@@ -49,6 +49,16 @@ async function addSpacedAbbreviations(bundle: Bundle, text: string, glosses: Glo
   for (const [index, { run }] of spellings.entries()) {
     const matches = found[index]?.filter(isAbbreviation) ?? [];
     if (matches.length > 0) for (const gloss of run) gloss.readings = matches;
+  }
+}
+
+/** A compound form is read whole, or "nav jāmaksā" would be "must pay". */
+function addCompoundForms(text: string, glosses: Gloss[]) {
+  for (const [index, gloss] of glosses.entries()) {
+    const auxiliary = glosses[index - 1];
+    if (auxiliary?.readings[0]?.word.lemma !== 'būt') continue;
+    const typed = clean(text.slice(auxiliary.token.start, gloss.token.end));
+    gloss.readings = gloss.readings.map((reading) => matchCandidates([reading.word], typed)[0] ?? reading);
   }
 }
 
@@ -102,6 +112,7 @@ export async function glossWords(bundle: Bundle, text: string, tokens = tokensOf
     phrases: [],
     explanation: found[index]?.explanation,
   }));
+  addCompoundForms(text, glosses);
   await Promise.all([
     addSpacedAbbreviations(bundle, text, glosses),
     addPhrases(
@@ -132,15 +143,11 @@ export async function vocabularyOf(
   text: string,
 ): Promise<{ words: Word[]; missing: string[] }> {
   const glosses = await glossWords(bundle, text);
+  const areApart = (a?: Token, b?: Token) => !a || !b || /[\n\t,;:=(–—]| - /.test(text.slice(a.end, b.start));
   const words = glosses.flatMap(({ token, phrases, readings }, index) => {
     // In a word list, each line gives a dictionary form: there "zāles" is the medicine.
-    const alone = [
-      text.slice(glosses[index - 1]?.token.end, token.start),
-      text.slice(token.end, glosses[index + 1]?.token.start),
-    ];
-    const listed =
-      alone.every((gap) => /^$|[\n\t;=–—]| - /.test(gap)) &&
-      readings.find(({ word }) => clean(word.lemma) === clean(token.text));
+    const alone = areApart(glosses[index - 1]?.token, token) && areApart(token, glosses[index + 1]?.token);
+    const listed = alone && readings.find(({ word }) => clean(word.lemma) === clean(token.text));
     return [...phrases, ...(listed ? [listed] : readings.slice(0, 1)).map(({ word }) => word)];
   });
   const missing = glosses

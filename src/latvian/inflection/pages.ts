@@ -2,7 +2,7 @@ import { CASES, PERSONS } from '../grammar';
 import type { Form } from './engine';
 
 /** The choices that split a big table into pages. An empty option is the unmarked one. */
-export const FACETS = {
+const FACETS = {
   section: ['', 'tenses', 'moods', 'participles'],
   participle: ['', 'ptcp.pst.act', 'ptcp.pst.pass', 'ptcp.prs.act', 'ptcp.prs.pass'],
   polarity: ['', 'neg'],
@@ -16,7 +16,7 @@ export const FACET_NAMES = Object.keys(FACETS) as Facet[];
 
 /** A cell has the tags of its grid, its row and its column. */
 interface Layout {
-  title?: 'perf' | 'imp' | 'cond' | 'deb' | 'rel' | 'unchanging';
+  title?: Choices['participle'] | 'perf' | 'imp' | 'cond' | 'deb' | 'rel' | 'unchanging';
   tags: string;
   rows: readonly string[];
   columns: readonly string[];
@@ -41,7 +41,12 @@ const list = (title: Layout['title'], tags: string, rows: readonly string[]): La
 
 function layoutsOf({ section, participle, polarity, degree, definiteness, gender }: Choices): Layout[] {
   const agreement = [participle, degree, definiteness, gender].filter(Boolean).join('.');
-  const declension = { tags: `${polarity}.${agreement}`, rows: CASES, columns: ['', 'sg', 'pl'] };
+  const declension = {
+    title: participle,
+    tags: `${polarity}.${agreement}`,
+    rows: CASES,
+    columns: ['', 'sg', 'pl'],
+  };
   if ((section === 'participles') !== Boolean(participle)) return [];
   if (participle)
     return [

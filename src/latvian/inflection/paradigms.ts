@@ -33,6 +33,7 @@ const PARADIGMS = new Map<string, Paradigm>([
   ...named('part-2', participleBlocks, 'ies'),
   ...named('adverb-2', adverbBlocks, '(?<!āk)'),
   ...named('pron card-1 card-2 card-irreg', pronounBlocks, '', ''),
+  ...named('hardcoded', pronounBlocks, 'vec(?:aistēvs|āmāte)'),
   ...named('verb-1', verbBlocks, 't'),
   ...named('verb-1r', verbBlocks, 'ties'),
   ...named('verb-1i', verbBlocks, '(?:būt|iet|ieties)'),

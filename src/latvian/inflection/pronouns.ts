@@ -10,6 +10,18 @@ const SHE = extend(feminine('a'), { tags: 'f' });
 const plural = (table: Table) => table.filter((rule) => rule.tags.endsWith('pl'));
 
 const IRREGULAR: Record<string, Block[]> = {
+  vecaistēvs: wholeForms(
+    cases(
+      'vecaistēvs vecātēva vecajamtēvam vecotēvu vecotēvu vecajātēvā vecaistēvs',
+      'vecietēvi vecotēvu vecajiemtēviem vecostēvus vecajiemtēviem vecajostēvos vecietēvi',
+    ),
+  ),
+  vecāmāte: wholeForms(
+    cases(
+      'vecāmāte vecāsmātes vecajaimātei vecomāti vecomāti vecajāmātē vecāmāte',
+      'vecāsmātes vecomāšu vecajāmmātēm vecāsmātes vecajāmmātēm vecajāsmātēs vecāsmātes',
+    ),
+  ),
   es: wholeForms(cases('es manis man mani mani manī')),
   tu: wholeForms(cases('tu tevis tev tevi tevi tevī')),
   mēs: wholeForms(cases('-', 'mēs mūsu mums mūs mums mūsos')),
@@ -55,7 +67,7 @@ const KAS = row(CASES, 'as ā am o o');
 const IN_S = genders(masculine('s'), feminine('a'));
 const BY_LAST_LETTER: Record<string, Table> = { s: IN_S, š: [...HE, ...SHE], i: plural(IN_S) };
 
-/** Pronouns and cardinal numerals, whose lemma tells how they decline. */
+/** Pronouns, cardinal numerals and the nouns in which both halves decline. Their lemma tells how they decline. */
 export function pronounBlocks(word: Grammar): Block[] {
   const { lemma } = word;
   const irregular = IRREGULAR[lemma];

@@ -20,8 +20,8 @@ const dropJ = alternation({ bj: 'b', mj: 'm', pj: 'p', ļ: 'l' });
 function secondPerson(present: string, past: string): VerbStems['second'][number] {
   // The past shows which consonant hides behind š or ž: laiž, laid; griež, griez.
   if (/[šž]$/.test(present)) return [present.slice(0, -1) + past.slice(-1), false];
-  // Kļūsti, krīti and atrodi, but met, ved and dod.
-  const addsI = /[tdp]$/.test(present) && present !== past && !present.endsWith('dod');
+  // Kļūsti, krīti and atrodi, but met, cērt and dod.
+  const addsI = /(?<![rm])[tdp]$/.test(present) && present !== past && !present.endsWith('dod');
   return [soften(dropJ(present)), addsI];
 }
 

@@ -21,6 +21,7 @@ export function DayChart({ days, label }: { days: { day: Day; count: number }[];
         data={days.map(({ count }) => ({ value: count }))}
         maxValue={10 * Math.max(1, ...days.map(({ count }) => Math.ceil(count / 10)))}
         noOfSections={2}
+        formatYLabel={(value) => String(Number(value))}
         width={width}
         height={110}
         barWidth={slot * 0.7}

@@ -1,5 +1,5 @@
 import { translationOf } from '@/dictionary/word';
-import { describeClass, describeGrammar, principalParts } from '@/i18n/grammar-terms';
+import { describeClass, describeGovernment, describeGrammar, principalParts } from '@/i18n/grammar-terms';
 import { useI18n } from '@/i18n/use-i18n';
 import { useSettings } from '@/state/services';
 import { Button } from '@/ui/button';
@@ -54,7 +54,11 @@ export function CardBack({ card }: { card: ReviewCard }) {
   const { t } = useI18n();
   const { targetLang } = useSettings();
   const { word, senses } = card.entry;
-  const example = senses[card.sense]?.example;
+  const { example, government = [] } = senses[card.sense] ?? {};
+  const grammar = [
+    word.gender ? describeGrammar(t, word) : principalParts(word),
+    ...government.map((pattern) => describeGovernment(t, word.lemma, pattern)),
+  ];
   const others = senses.flatMap((_, sense) =>
     sense === card.sense ? [] : translationOf(word, targetLang, sense),
   );
@@ -65,7 +69,7 @@ export function CardBack({ card }: { card: ReviewCard }) {
         {card.direction === 'lvToX' ? <Meaning {...card} /> : <Latvian {...card} />}
         <Text centred>{`[${word.ipa}]`}</Text>
         <Text size="small" centred tone="muted">
-          {principalParts(word) || describeGrammar(t, word)}
+          {grammar.filter(Boolean).join(' · ')}
         </Text>
       </Column>
       {example && (

@@ -5,6 +5,7 @@ import { GRADES, outcomeOf, type Grade } from '@/study/leitner';
 import { wouldReturn, type Queue } from '@/study/queue';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/text-scale';
 import { RADIUS, SPACE, useColours } from '@/ui/theme';
 import { Touch } from '@/ui/touch';
 import type { ReviewCard } from './use-review';
@@ -21,6 +22,7 @@ export function GradeButtons({
   const { t } = useI18n();
   const { accent, sunken } = useColours();
   const { user } = useServices();
+  const minWidth = useIsCramped() ? '48%' : '23%';
   const box = queue.current && user.find('cards', queue.current)?.box;
   return (
     <Row wrap gap="xs">
@@ -30,7 +32,7 @@ export function GradeButtons({
           <Touch
             key={grade}
             onPress={() => onGrade(grade)}
-            style={[styles.grade, { backgroundColor: chosen ? accent : sunken }]}
+            style={[styles.grade, { minWidth, backgroundColor: chosen ? accent : sunken }]}
           >
             <Text size="small" strong tone={chosen ? 'onAccent' : 'ink'}>
               {t(`grade.${grade}`)}
@@ -50,7 +52,7 @@ export function GradeButtons({
 const styles = StyleSheet.create({
   grade: {
     flexGrow: 1,
-    minWidth: '23%',
+
     minHeight: 56,
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,

@@ -39,23 +39,27 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
               key={key}
               role="tab"
               aria-selected={selected}
-              aria-label={t(label) + (count > 0 ? `, ${t('deck.due', { count })}` : '')}
+
               onPress={() => navigateToTab(key)}
               style={styles.tab}
             >
               <View style={[styles.pill, selected && { backgroundColor: colours.accentWash }]}>
                 <Icon icon={icon} tone={tone} />
-                {count > 0 && (
-                  <View style={[styles.badge, { backgroundColor: colours.accent }]}>
-                    <Text size="small" strong centred tone="onAccent" maxScale={1} numberOfLines={1}>
-                      {count > 99 ? '99+' : count}
-                    </Text>
-                  </View>
-                )}
               </View>
               <Text size="small" strong={selected} tone={tone} maxScale={1} numberOfLines={1}>
                 {t(label)}
               </Text>
+              {count > 0 && (
+                <View
+                  role="img"
+                  aria-label={t('deck.due', { count })}
+                  style={[styles.badge, { backgroundColor: colours.accent }]}
+                >
+                  <Text size="small" strong centred tone="onAccent" maxScale={1} numberOfLines={1}>
+                    {count > 99 ? '99+' : count}
+                  </Text>
+                </View>
+              )}
             </Touch>
           );
         })}
@@ -81,8 +85,8 @@ const styles = StyleSheet.create({
   pill: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, borderRadius: SPACE.l },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: 0,
+    top: 3,
+    left: '56%',
     minWidth: 18,
     paddingHorizontal: SPACE.xs,
     borderRadius: 9,

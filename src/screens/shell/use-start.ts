@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import type { Settings } from '@/storage/records';
 import { openServices, type Databases, type Services } from '@/storage/services';
 import { StartError, type StartFault } from '@/storage/start-error';
@@ -23,11 +24,16 @@ export function useStart(open: OpenDatabases, defaults: Settings, toast: (toast:
       )
       .then(
         (services) => setStart({ services }),
-        (error: unknown) => setStart({ fault: error instanceof StartError ? error.fault : 'dictionary' }),
+        (error: unknown) => {
+          console.warn(error);
+          setStart({ fault: error instanceof StartError ? error.fault : 'dictionary' });
+        },
       );
   }, [open, defaults, toast, attempt]);
 
   function retry() {
+    // A browser's SQLite worker does not recover from a failed start, but a fresh page does.
+    if (Platform.OS === 'web') return location.reload();
     setStart({});
     setAttempt(attempt + 1);
   }

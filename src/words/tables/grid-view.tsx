@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeTags, PRONOUNS } from '@/i18n/grammar-terms';
 import type { Translate } from '@/i18n/i18n';
 import { useI18n } from '@/i18n/use-i18n';
+import { CASES } from '@/latvian/grammar';
 import type { Form } from '@/latvian/inflection/engine';
 import type { Grid } from '@/latvian/inflection/pages';
 import { Column, Heading } from '@/ui/layout';
@@ -21,10 +22,12 @@ const QUESTIONS: Record<string, string> = {
   loc: 'kur?',
 };
 /** A generous width of one letter, in points, so that a column is never too narrow for its forms. */
-const LETTER = { form: 9.4, label: 7.2 };
+const LETTER = { form: 9.4, label: 7.9 };
 
 function describe(t: Translate, { title }: Grid, tags: string): string {
   if (tags === '') return t(title ? 'tag.ind.prs' : 'facet.degree.plain');
+  const name = CASES.find((each) => each === tags);
+  if (name) return t(`tag.${name}`);
   if (tags === 'perf') return t('tag.ind.prs.perf');
   return PRONOUNS[tags] ?? describeTags(t, /^(?:prs|pst|fut)/.test(tags) ? `ind.${tags}` : tags);
 }
@@ -77,34 +80,41 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
       rows.flatMap((row) => describe(t, grid, row).split(' ')),
       LETTER.label,
     ) + SPACE.xs;
-  const cellWidth =
+  const widthOf = (column: string) =>
     SPACE.m +
     Math.max(
       widest(
-        rows.flatMap((row) => columns.flatMap((column) => cell(row, column).map(({ form }) => form))),
+        rows.flatMap((row) => cell(row, column).map(({ form }) => form)),
         LETTER.form,
       ),
-      widest(
-        columns.flatMap((column) => (column ? describe(t, grid, column).split(' ') : '')),
-        LETTER.label,
-      ),
+      column ? widest(describe(t, grid, column).split(' '), LETTER.label) : 0,
     );
-  const stacked = labelWidth + cellWidth > width;
-  const together = cellWidth * columns.length <= width - (stacked ? 0 : labelWidth);
+  const spare = width - Math.max(...columns.map(widthOf));
+  const stacked = labelWidth > spare;
   const label = stacked
     ? styles.stackedLabel
-    : { width: columns[0] ? labelWidth : Math.min(width - cellWidth, Math.max(labelWidth, width * 0.42)) };
+    : { width: columns[0] ? labelWidth : Math.min(spare, Math.max(labelWidth, width * 0.42)) };
+  const groups: string[][] = [];
+  let room = 0;
+  for (const column of columns) {
+    if (widthOf(column) > room) {
+      groups.push([]);
+      room = width - (stacked ? 0 : labelWidth);
+    }
+    groups.at(-1)?.push(column);
+    room -= widthOf(column);
+  }
 
   return (
     <Column gap="s">
       {title && <Heading>{t(`tag.${title}`)}</Heading>}
-      {(together ? [columns] : columns.map((column) => [column])).map((shown) => (
+      {groups.map((shown) => (
         <View key={shown.join()} role="table">
           {shown.some(Boolean) && (
             <View role="row" style={[styles.row, border]}>
               <View role="cell" style={label} />
               {shown.map((column) => (
-                <View key={column} role="columnheader" style={styles.column}>
+                <View key={column} role="columnheader" style={{ flexGrow: widthOf(column), flexBasis: 1 }}>
                   <Text size="small" strong tone="muted" style={styles.cell}>
                     {describe(t, grid, column)}
                   </Text>
@@ -125,7 +135,7 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
                 )}
               </View>
               {shown.map((column) => (
-                <View key={column} role="cell" style={styles.column}>
+                <View key={column} role="cell" style={{ flexGrow: widthOf(column), flexBasis: 1 }}>
                   <Cell forms={cell(row, column)} marked={cell(row, column).some(isMarked)} />
                 </View>
               ))}
@@ -146,6 +156,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   stackedLabel: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
-  column: { flex: 1 },
   cell: { padding: SPACE.xs, borderRadius: RADIUS.s, borderWidth: 1, borderColor: 'transparent' },
 });

@@ -14,6 +14,14 @@ import { Column } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { GridView } from './grid-view';
 
+/** A participle's full name is too long for a segment, and heads its table instead. */
+const SUFFIXES: Record<string, string> = {
+  'ptcp.pst.act': '-is',
+  'ptcp.pst.pass': '-ts',
+  'ptcp.prs.act': '-ošs',
+  'ptcp.prs.pass': '-ams',
+};
+
 /** A word's tables, opened at the first page that has a marked form. */
 export function InflectionTables({ word, isMarked }: { word: Word; isMarked: (form: Form) => boolean }) {
   const { t } = useI18n();
@@ -22,6 +30,7 @@ export function InflectionTables({ word, isMarked }: { word: Word; isMarked: (fo
   if (!page) return null;
 
   const labelOf = (facet: Facet, option: Choices[Facet]) =>
+    SUFFIXES[option] ??
     t(option ? `tag.${option}` : facet === 'degree' ? 'facet.degree.plain' : 'facet.polarity.plain');
   const facets = FACET_NAMES.map((facet) => ({ facet, turns: turnsFrom(pages, page, facet) })).filter(
     ({ turns }) => turns.size > 1,
