@@ -14,6 +14,10 @@ export const SCHEMA = `
   CREATE TABLE vocabulary (language TEXT, length INTEGER, words TEXT NOT NULL, PRIMARY KEY (language, length));
 `;
 
+/** Nothing writes to the bundle, so SQLite can keep its read lock and skip the checks before each query. */
+export const READ_ONLY_PRAGMAS =
+  'PRAGMA query_only = 1; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -24000';
+
 export const MAX_RESULTS = 50;
 
 /** The indexes that share the `term` table. Keys are folded, except those of `typedLemma`. */

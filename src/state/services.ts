@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { HeldTable, Row, Settings } from '@/storage/records';
 import type { Services } from '@/storage/services';
@@ -20,12 +21,15 @@ const NO_ROWS: readonly never[] = [];
 export function useRowsOf<Name extends HeldTable>(
   user: UserStore | undefined,
   table: Name,
+  isSubscribed = true,
 ): readonly Row<Name>[] {
   const subscribe = useCallback(
-    (listener: () => void) => user?.subscribe(table, listener) ?? (() => {}),
-    [user, table],
+    (listener: () => void) => (user && isSubscribed ? user.subscribe(table, listener) : () => {}),
+    [user, table, isSubscribed],
   );
   return useSyncExternalStore(subscribe, () => user?.rows(table) ?? NO_ROWS);
 }
 
-export const useRows = <Name extends HeldTable>(table: Name) => useRowsOf(useServices().user, table);
+/** Subscribes only while the screen is focused, so a write to `table` re-renders no unfocused screen. */
+export const useRows = <Name extends HeldTable>(table: Name) =>
+  useRowsOf(useServices().user, table, useIsFocused());

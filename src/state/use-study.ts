@@ -60,7 +60,10 @@ function useUntranslated(): Set<number> {
 export function useCards() {
   const cards = useRows('cards');
   const untranslated = useUntranslated();
-  return useMemo(() => cards.filter(({ lexemeId }) => !untranslated.has(lexemeId)), [cards, untranslated]);
+  return useMemo(
+    () => (untranslated.size > 0 ? cards.filter(({ lexemeId }) => !untranslated.has(lexemeId)) : cards),
+    [cards, untranslated],
+  );
 }
 
 export function useTally() {

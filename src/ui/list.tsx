@@ -22,6 +22,8 @@ export function List<T>({ items, keyOf, render, header, extraData, topKey, rowHe
   const [shown, setShown] = useState(focused ? items : []);
   if (focused && shown !== items) setShown(items);
 
+  // Only rows inside the viewport are rendered until the first scroll event.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const list = useRef<LegendListRef>(null);
   useEffect(() => {
     if (list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
@@ -38,7 +40,8 @@ export function List<T>({ items, keyOf, render, header, extraData, topKey, rowHe
       renderItem={({ item }) => render(item)}
       ListHeaderComponent={header}
       estimatedItemSize={rowHeight}
-      drawDistance={150}
+      drawDistance={hasScrolled ? 400 : 0}
+      onScroll={hasScrolled ? undefined : () => setHasScrolled(true)}
       recycleItems={false}
       maintainVisibleContentPosition={false}
       keyboardShouldPersistTaps="handled"

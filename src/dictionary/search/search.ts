@@ -63,7 +63,7 @@ async function wholeWordMatches(bundle: Bundle, { typed, latvian, languages, pre
   }
   const [fromLatvian, ...translated] = await Promise.all([
     latvian ? inLatvian() : [],
-    ...languages.map((language) => matchTranslations(bundle, typed, language)),
+    ...languages.map((language) => matchTranslations(bundle, typed, language, limit)),
   ]);
   const whole = oneRowPerWord([
     ...fromLatvian.filter(({ match }) => match !== 'partial'),
@@ -86,17 +86,11 @@ async function wholeWordMatches(bundle: Bundle, { typed, latvian, languages, pre
   };
 }
 
-async function withPrefixMatches(
-  bundle: Bundle,
-  { typed, latvian, languages, limit }: Query,
-  earlier: Match[],
-) {
-  let rows = oneRowPerWord(earlier);
-  if (latvian && rows.length < limit)
-    rows = oneRowPerWord([...rows, ...(await completeLatvian(bundle, typed, limit))]);
-  if (rows.length < limit)
-    rows = oneRowPerWord([...rows, ...(await completeTranslations(bundle, typed, languages, limit))]);
-  return rows;
+async function findPrefixMatches(bundle: Bundle, { typed, latvian, languages, limit }: Query) {
+  const rows = latvian ? await completeLatvian(bundle, typed, limit) : [];
+  return rows.length < limit
+    ? [...rows, ...(await completeTranslations(bundle, typed, languages, limit))]
+    : rows;
 }
 
 const partsOf = (explanation?: Explanation): Match[] =>
@@ -119,15 +113,19 @@ export function createSearch(bundle: Bundle) {
 
   async function find(typed: string, options: SearchOptions): Promise<Answer & { sure: boolean }> {
     const query = toQuery(typed, options);
-    const { whole, inner, sure } = await wholeWordMatches(bundle, query);
+    const [{ whole, inner, sure }, prefixMatches] = await Promise.all([
+      wholeWordMatches(bundle, query),
+      findPrefixMatches(bundle, query),
+    ]);
     if (typed.length === 1) {
       const itself = sure ? whole.map((match): Match => ({ ...match, match: 'prefix' })) : [];
-      return { results: await withPrefixMatches(bundle, query, itself), suggestions: [], sure };
+      return { results: [...itself, ...prefixMatches], suggestions: [], sure };
     }
     const words = wordsOf(typed);
-    const rows = await withPrefixMatches(bundle, query, [...whole, ...inner]);
-    if (words.length > 1 && !(sure && !typed.includes(' ')))
-      rows.push(...(await wordByWord(bundle, words, options)));
+    const rows = [...whole, ...inner, ...prefixMatches];
+    // Skip the per-word search when the query matched a translation ("to run") or has no space (e-pasts).
+    const isOneWord = words.length < 2 || (sure && (whole[0]?.via || !typed.includes(' ')));
+    if (!isOneWord) rows.push(...(await wordByWord(bundle, words, options)));
     if (sure) return { results: rows, suggestions: [], sure };
 
     const spoken: Language[] = query.latvian ? ['lv', ...query.languages.slice(0, 1)] : query.languages;

@@ -62,6 +62,7 @@ export async function matchTranslations(
   bundle: Bundle,
   typed: string,
   language: TargetLanguage,
+  limit: number,
 ): Promise<TranslationMatches> {
   const kind = KIND[language];
   const key = translationKey(typed, language);
@@ -78,7 +79,7 @@ export async function matchTranslations(
   const [exact = [], inflected = [], inner = []] = await toMatches(bundle, [
     { language, match: 'translation', postings: whole },
     { language, match: 'translation', postings: [...ofIrregular, ...rest.flat().sort(mainTranslationFirst)] },
-    { language, match: 'partial', postings: ofRarestWord },
+    { language, match: 'partial', postings: ofRarestWord.slice(0, words.length === 1 ? limit : undefined) },
   ]);
   return {
     // Nobody means a different word by leaving out "to" or the dots of ё.

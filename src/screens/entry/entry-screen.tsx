@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { Language } from '@/dictionary/languages';
 import { useI18n } from '@/i18n/use-i18n';
 import { inflects } from '@/latvian/inflection/engine';
@@ -25,12 +25,13 @@ export function EntryScreen() {
   const params = useLocalSearchParams<{ id: string; form?: string }>();
   const { uiLang, targetLang } = useSettings();
   const entry = useEntry(Number(params.id));
+  const related = useDeferredValue(entry?.related);
   const [language = uiLang, setLanguage] = useState<Language>();
   const [tapped, setTapped] = useState<Tapped>();
   if (entry === null) return <NotFound />;
   if (!entry) return <Screen />;
 
-  const { word, senses, related, tezaurs } = entry;
+  const { word, senses, tezaurs } = entry;
   const view = { language, tapped, onTap: setTapped };
   return (
     <Screen actions={<StarButton word={word} />}>

@@ -7,19 +7,14 @@ import { Button } from '@/ui/button';
 import { ListHeading } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { useToast } from '@/ui/toast';
-import type { Listed } from '@/words/open-entry';
 import { WordRow } from '@/words/word-row';
+import { useOpenResult } from './use-open-result';
 import { Welcome } from './welcome';
 
-export function Recents({
-  onOpen,
-  onQuery,
-}: {
-  onOpen: (listed: Listed, query: string) => void;
-  onQuery: (query: string) => void;
-}) {
+export function Recents({ onQuery }: { onQuery: (query: string) => void }) {
   const { t } = useI18n();
   const { actions, user } = useServices();
+  const open = useOpenResult();
   const toast = useToast();
   const recents = useRows('recents');
   const words = useWords(
@@ -43,7 +38,7 @@ export function Recents({
           <WordRow
             listed={{ word }}
             onPress={(listed) =>
-              onOpen(listed, user.find('recents', { lexemeId: word.id })?.query ?? word.lemma)
+              open(listed, user.find('recents', { lexemeId: word.id })?.query ?? word.lemma)
             }
           />
         )}

@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 import { ExplanationNote } from '@/words/explanation-note';
 import { QueryChips } from './query-chips';
 
-interface Props extends Answer {
+export interface HeaderProps extends Answer {
   query: string;
   onQuery: (query: string) => void;
   onDirection: (direction: Direction) => void;
@@ -26,7 +26,7 @@ export function ResultsHeader({
   tooLong,
   onQuery,
   onDirection,
-}: Props) {
+}: HeaderProps) {
   const { t } = useI18n();
   const { targetLang } = useSettings();
   const isText = tooLong || (wordsOf(query).length > 2 && !isCyrillic(query));

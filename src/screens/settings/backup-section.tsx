@@ -12,6 +12,7 @@ import { chooseFile, saveFile } from '@/storage/device/files';
 import { dayOf } from '@/study/days';
 import { Button } from '@/ui/button';
 import { Row, Section } from '@/ui/layout';
+import { Spinner } from '@/ui/notice';
 import { ConfirmSheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
@@ -22,9 +23,10 @@ export function BackupSection() {
   const { t, formatDate } = useI18n();
   const { user, actions } = useServices();
   const toast = useToast();
+  const [isBusy, setIsBusy] = useState(false);
   const [chosen, setChosen] = useState<Backup | BackupFault>();
 
-  async function save() {
+  async function saveBackup() {
     const now = new Date();
     await saveFile(
       `latvian-dictionary-${dayOf(now)}.json`,
@@ -33,12 +35,20 @@ export function BackupSection() {
     );
   }
 
-  async function choose() {
+  async function chooseBackup() {
     const file = await chooseFile();
     setChosen(file && (await readBackup(file)));
   }
 
-  const failed = () => toast({ message: 'file.failed' });
+  async function restoreBackup({ records }: Backup) {
+    if (await actions.restore(records)) toast({ message: 'backup.restored' });
+  }
+
+  function runTask(task: Promise<void>) {
+    setIsBusy(true);
+    task.catch(() => toast({ message: 'file.failed' })).finally(() => setIsBusy(false));
+  }
+
   const counts = (rowsOf: (table: (typeof COUNTED)[number]) => readonly unknown[]) =>
     t('backup.counts', Object.fromEntries(COUNTED.map((table) => [table, rowsOf(table).length])));
 
@@ -48,9 +58,10 @@ export function BackupSection() {
         {t('backup.text')}
       </Text>
       <Row wrap>
-        <Button grow icon="Download" label={t('backup.save')} onPress={() => save().catch(failed)} />
-        <Button grow icon="Upload" label={t('backup.restore')} onPress={() => choose().catch(failed)} />
+        <Button grow icon="Download" label={t('backup.save')} onPress={() => runTask(saveBackup())} />
+        <Button grow icon="Upload" label={t('backup.restore')} onPress={() => runTask(chooseBackup())} />
       </Row>
+      {isBusy && <Spinner />}
       {typeof chosen === 'string' && (
         <Text
           role="alert"
@@ -63,9 +74,7 @@ export function BackupSection() {
           title={t('backup.confirm')}
           action={t('backup.replace')}
           onClose={() => setChosen(undefined)}
-          onConfirm={async () =>
-            (await actions.restore(chosen.records)) && toast({ message: 'backup.restored' })
-          }
+          onConfirm={() => runTask(restoreBackup(chosen))}
         >
           <Text>{t('backup.confirm.text')}</Text>
           <Section title={t('backup.now')}>

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { READ_ONLY_PRAGMAS } from '@/dictionary/schema';
 import type { InstalledCopy } from '../install-bundle';
 
 export const BUNDLE_FILE = 'dictionary.db';
@@ -13,7 +14,7 @@ export const bundleVersion = () =>
 /** Statements stay prepared, which halves the trips to SQLite. */
 export async function openBundleFile(directory?: string): ReturnType<InstalledCopy['open']> {
   const database = await openDatabaseAsync(BUNDLE_FILE, { useNewConnection: true }, directory);
-  const readOnly = database.execAsync('PRAGMA query_only = 1; PRAGMA cache_size = -16000');
+  const readOnly = database.execAsync(READ_ONLY_PRAGMAS);
   const statements = new Map<string, Promise<SQLiteStatement>>();
   return {
     async sql(query, ...parameters) {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { Word } from '@/dictionary/word';
 import { useI18n } from '@/i18n/use-i18n';
 import { formsOf, type Form } from '@/latvian/inflection/engine';
@@ -27,6 +27,8 @@ export function InflectionTables({ word, isMarked }: { word: Word; isMarked: (fo
   const { t } = useI18n();
   const pages = useMemo(() => pagesOf(formsOf(word)), [word]);
   const [page, setPage] = useState(() => pages.find((each) => formsOnPage(each).some(isMarked)) ?? pages[0]);
+  // The first grid fills the viewport, so rendering the others is deferred.
+  const gridCount = useDeferredValue(Infinity, 1);
   if (!page) return null;
 
   const labelOf = (facet: Facet, option: Choices[Facet]) =>
@@ -52,7 +54,7 @@ export function InflectionTables({ word, isMarked }: { word: Word; isMarked: (fo
           ))}
         </Column>
       )}
-      {page.grids.map((grid) => (
+      {page.grids.slice(0, gridCount).map((grid) => (
         <GridView key={grid.tags} grid={grid} isMarked={isMarked} />
       ))}
     </Column>
