@@ -30,7 +30,12 @@ runCommand(async () => {
       )
     : { entries: [] };
 
-  reportDifferences(lexicon, entries, (place, cause) => console.log(describeFault(place, cause)));
+  let differenceCount = 0;
+  reportDifferences(lexicon, entries, (location, cause) => {
+    differenceCount++;
+    console.log(describeFault(location, cause));
+  });
+  if (tezaurs) console.log(`Compared ${entries.length} Tēzaurs entries: ${differenceCount} differences`);
   if (!frequencies) return;
   const lastId = Math.max(...lexicon.lexemes.map(({ id }) => id));
   const drafts = draftMissingWords(lexicon, list, entries).map((draft, place) => ({

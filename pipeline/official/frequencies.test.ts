@@ -23,6 +23,11 @@ test('an unranked word on the list gains a rank, without a gap or an extra rank'
   ]);
 });
 
+test('a count in scientific notation parses like a decimal', async () => {
+  const expected = await ranksFrom(`${HEADER}zāle\tn\t32.5\nmāja\tn\t0.05\n`);
+  assert.deepEqual(await ranksFrom(`${HEADER}zāle\tn\t3.25E+01\nmāja\tn\t5E-02\n`), expected);
+});
+
 test('another kind of file is refused', async () => {
   for (const text of ['', 'māja,95\nbūt,1\n', '<TEI/>'])
     await assert.rejects(ranksFrom(text), /is not the frequency list/);

@@ -28,7 +28,7 @@ const PARTS = new Map<string, PartOfSpeech>(
 );
 const MAX_BYTES = 20_000_000;
 
-const isNumber = (text = '') => /^\d*[.,]?\d+(?:e-?\d+)?$/i.test(text);
+const isNumber = (text = '') => /^\d*[.,]?\d+(?:e[-+]?\d+)?$/i.test(text);
 
 /** Reads the CLARIN list by position: lemma, part of speech, occurrences. Row order is the rank. */
 export function readFrequencies(file: string, report: Report): FrequentWord[] {
