@@ -42,6 +42,8 @@ const TABLES = {
   'kaut_kas pron': 'acc=kaut ko',
   'divi card-2': 'f.loc.pl=divās, m.nom.sg=',
   'trīs card-irreg': 'f.dat.pl=trim/trijām',
+  'pustrīs card-irreg': 'm.loc.pl=pustrijos/pustrīs',
+  'vecāmāte hardcoded pos=noun': 'dat.sg=vecajaimātei/vecaimātei',
   'pirkt verb-1 stems=pirk;pērk;pirk': `ind.prs.2.sg=pērc, imp.2.pl=pērciet, deb=jāpērk, neg.deb=nav jāpērk, cond=pirktu, rel.fut=pirkšot,
     neg.ind.prs.1.sg=nepērku, ind.prs.perf.1.sg=esmu pircis/esmu pirkusi, ptcp.pst.act.def.f.nom.sg=pirkusī, ptcp.prs.pass.indef.m.nom.sg=pērkams`,
   'nākt verb-1 stems=nāk;nāk;nāc': 'ptcp.pst.act.indef.f.nom.sg=nākusi',
@@ -58,6 +60,8 @@ const TABLES = {
   'mazgāties verb-2r': 'ind.prs.2.sg=mazgājies, ind.prs.3=mazgājas',
   'lasīt verb-3a': 'ind.prs.3=lasa, ind.prs.1.pl=lasām, conv2=lasām',
   'gribēt verb-3a': 'ind.prs.3=grib, ind.prs.1.pl=gribam',
+  'izpētīt verb-3a': 'ind.prs.3=izpēta/izpētī, ind.prs.1.pl=izpētām/izpētījam, ind.pst.3=izpētīja',
+  'veltīt verb-2': 'ind.prs.1.sg=veltīju/veltu, deb=jāveltī/jāvelta',
   'zināt verb-3a': 'ind.prs.3=zina',
   'mācīties verb-3ar':
     'ind.prs.3=mācās, ptcp.pst.act.indef.f.nom.sg=mācījusies, ptcp.pst.pass.indef.m.nom.sg=',

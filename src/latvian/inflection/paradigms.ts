@@ -9,7 +9,7 @@ import {
 import { DECLENSIONS, nounBlocks } from './nouns';
 import { pronounBlocks } from './pronouns';
 import type { Block } from './table';
-import { verbBlocks } from './verbs';
+import { buildVerbBlocks } from './verbs';
 
 interface Paradigm {
   /** Patterns for the lemma's end: the usual one, then that of a plural-only word. */
@@ -34,13 +34,13 @@ const PARADIGMS = new Map<string, Paradigm>([
   ...named('adverb-2', adverbBlocks, '(?<!āk)'),
   ...named('pron card-1 card-2 card-irreg', pronounBlocks, '', ''),
   ...named('hardcoded', pronounBlocks, 'vec(?:aistēvs|āmāte)'),
-  ...named('verb-1', verbBlocks, 't'),
-  ...named('verb-1r', verbBlocks, 'ties'),
-  ...named('verb-1i', verbBlocks, '(?:būt|iet|ieties)'),
-  ...named('verb-2', verbBlocks, '[āēīoū]t'),
-  ...named('verb-2r', verbBlocks, '[āēīoū]ties'),
-  ...named('verb-3a verb-3b', verbBlocks, '[āēī]t'),
-  ...named('verb-3ar verb-3br', verbBlocks, '[āēī]ties'),
+  ...named('verb-1', buildVerbBlocks, 't'),
+  ...named('verb-1r', buildVerbBlocks, 'ties'),
+  ...named('verb-1i', buildVerbBlocks, '(?:būt|iet|ieties)'),
+  ...named('verb-2', buildVerbBlocks, '[āēīoū]t'),
+  ...named('verb-2r', buildVerbBlocks, '[āēīoū]ties'),
+  ...named('verb-3a verb-3b', buildVerbBlocks, '[āēī]t'),
+  ...named('verb-3ar verb-3br', buildVerbBlocks, '[āēī]ties'),
   ...named(
     'noun-0 noun-g adj-infl part-3 part-4 card-infl adverb prep conj particle excl abbr foreign phrase',
     () => [],

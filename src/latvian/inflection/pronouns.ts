@@ -7,18 +7,22 @@ const wholeForms = (table: Table): Block[] => table.map((rule) => [rule.ending, 
 
 const HE = extend(masculine('š'), { tags: 'm' });
 const SHE = extend(feminine('a'), { tags: 'f' });
+const THREE = genders(
+  cases('-', 'īs iju im/ijiem īs im/ijiem ijos/īs'),
+  cases('-', 'īs iju im/ijām īs im/ijām ijās/īs'),
+);
 const plural = (table: Table) => table.filter((rule) => rule.tags.endsWith('pl'));
 
 const IRREGULAR: Record<string, Block[]> = {
   vecaistēvs: wholeForms(
     cases(
-      'vecaistēvs vecātēva vecajamtēvam vecotēvu vecotēvu vecajātēvā vecaistēvs',
+      'vecaistēvs vecātēva vecajamtēvam/vecamtēvam vecotēvu vecotēvu vecajātēvā vecaistēvs',
       'vecietēvi vecotēvu vecajiemtēviem vecostēvus vecajiemtēviem vecajostēvos vecietēvi',
     ),
   ),
   vecāmāte: wholeForms(
     cases(
-      'vecāmāte vecāsmātes vecajaimātei vecomāti vecomāti vecajāmātē vecāmāte',
+      'vecāmāte vecāsmātes vecajaimātei/vecaimātei vecomāti vecomāti vecajāmātē vecāmāte',
       'vecāsmātes vecomāšu vecajāmmātēm vecāsmātes vecajāmmātēm vecajāsmātēs vecāsmātes',
     ),
   ),
@@ -52,15 +56,8 @@ const IRREGULAR: Record<string, Block[]> = {
     ['pat', genders(single('nom.sg', 's'), single('nom.sg', 'i'))],
     ['paš', genders(masculine('-'), feminine('-'))],
   ],
-  trīs: [
-    [
-      'tr',
-      genders(
-        cases('-', 'īs iju im/ijiem īs im/ijiem ijos/īs'),
-        cases('-', 'īs iju im/ijām īs im/ijām ijās/īs'),
-      ),
-    ],
-  ],
+  trīs: [['tr', THREE]],
+  pustrīs: [['pustr', THREE]],
 };
 
 const KAS = row(CASES, 'as ā am o o');

@@ -104,7 +104,7 @@ const IR_AND_NAV: Block[] = [
 ];
 const MUST_BE = debitive('t');
 
-export function verbBlocks(word: Grammar): Block[] {
+function buildConjugationBlocks(word: Grammar): Block[] {
   const endings = word.lemma.endsWith('ties') ? REFLEXIVE : ACTIVE;
   const stems = verbStems(word);
   const length = stems.long ? 'long' : 'short';
@@ -132,4 +132,23 @@ export function verbBlocks(word: Grammar): Block[] {
     ...each(stems.past.map(soften), endings.pastSoft),
     ...each(stems.past.map(harden), endings.pastHard),
   ];
+}
+
+/** Verbs, with any prefix, whose present is standard in both conjugation 2 and 3: pētīju or pētu. */
+const DUAL_CONJUGATION = /(?:cien|dēst|mēr|peln|pest|pēt|velt|vēst|vēt)īt(?:ies)?$/;
+const ALTERNATE_PARADIGMS: Record<string, string> = {
+  'verb-2': 'verb-3a',
+  'verb-2r': 'verb-3ar',
+  'verb-3a': 'verb-2',
+  'verb-3ar': 'verb-2r',
+};
+
+export function buildVerbBlocks(word: Grammar): Block[] {
+  const blocks = buildConjugationBlocks(word);
+  const alternateParadigm = ALTERNATE_PARADIGMS[word.paradigm];
+  if (!alternateParadigm || !DUAL_CONJUGATION.test(word.lemma)) return blocks;
+  const alternateBlocks = buildConjugationBlocks({ ...word, paradigm: alternateParadigm });
+  const isDuplicate = ([stem, table]: Block) =>
+    blocks.some((block) => block[0] === stem && block[1] === table);
+  return [...blocks, ...alternateBlocks.filter((block) => !isDuplicate(block))];
 }
