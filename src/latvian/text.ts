@@ -35,6 +35,12 @@ export const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\u00ad\u200b]*(?:[-'’][\p{L}\
 
 export const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
 
+/** Like `wordsOf`, except that a one-word `query` is returned intact, so "m%" does not match "m". */
+export function tokenizeQuery(query: string): string[] {
+  const words = wordsOf(query);
+  return words.length > 1 ? words : [query];
+}
+
 const KEYBOARD: Record<string, string> = {
   aa: 'ā',
   ee: 'ē',

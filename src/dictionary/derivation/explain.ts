@@ -85,10 +85,11 @@ function asFirstPart(word: Word, folded: string): Front[] {
     word.pos === 'noun' ? readingsOf(word, folded).filter(({ tags }) => hasTags(tags, 'gen')) : [];
   const stems = blocksOf(word).map(([stem]) => stem);
   const whole = stems.length === 0 || word.paradigm === 'card-irreg' ? [word.lemma] : [];
-  const text = [...stems, ...whole, ...genitives.map(({ form }) => form)].find(
-    (each) => fold(each) === folded,
-  );
-  return text ? [{ text, cost: Math.log(word.n), prefixes: [], parts: [word], joins: isNominal }] : [];
+  // Several spellings can fold to the same key: kartupel-, kartupeļ-.
+  const spellings = new Set([...stems, ...whole, ...genitives.map(({ form }) => form)]);
+  return [...spellings]
+    .filter((text) => fold(text) === folded)
+    .map((text) => ({ text, cost: Math.log(word.n), prefixes: [], parts: [word], joins: isNominal }));
 }
 
 async function compoundFronts(bundle: Bundle, folded: string): Promise<Front[]> {

@@ -82,12 +82,12 @@ test('the spelling as typed beats a commoner word that only folds to it', async 
 });
 
 test('one character gives only prefixes, commonest first', async () => {
-  const { results } = await search('p');
-  const places = results.map(({ word }) => word.n);
+  const { results } = await search('ķ');
+  const frequencyIndexes = results.map(({ word }) => word.n);
   assert.deepEqual([...new Set(results.map(({ match }) => match))], ['prefix']);
   assert.deepEqual(
-    places,
-    [...places].sort((a, b) => a - b),
+    frequencyIndexes,
+    [...frequencyIndexes].sort((a, b) => a - b),
   );
 });
 

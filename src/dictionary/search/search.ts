@@ -1,4 +1,4 @@
-import { clean, fold, fromKeyboardSpelling, isCyrillic, wordsOf } from '@/latvian/text';
+import { clean, fold, fromKeyboardSpelling, isCyrillic, tokenizeQuery } from '@/latvian/text';
 import type { Bundle } from '../bundle';
 import { explain, type Explanation } from '../derivation/explain';
 import { TARGET_LANGUAGES, writtenInCyrillic, type Language, type TargetLanguage } from '../languages';
@@ -53,7 +53,7 @@ function toQuery(typed: string, { language, direction = 'auto', limit = MAX_RESU
 }
 
 async function wholeWordMatches(bundle: Bundle, { typed, latvian, languages, preferred, limit }: Query) {
-  const words = wordsOf(typed);
+  const words = tokenizeQuery(typed);
   async function inLatvian() {
     const [own = [], ...ofWords] = await matchLatvian(bundle, words.length > 1 ? [typed, ...words] : [typed]);
     return [
@@ -118,10 +118,12 @@ export function createSearch(bundle: Bundle) {
       findPrefixMatches(bundle, query),
     ]);
     if (typed.length === 1) {
-      const itself = sure ? whole.map((match): Match => ({ ...match, match: 'prefix' })) : [];
-      return { results: [...itself, ...prefixMatches], suggestions: [], sure };
+      const exactMatches = whole
+        .filter(({ word, via }) => (via ? word.paradigm !== 'abbr' : clean(word.lemma) === typed))
+        .map((match): Match => ({ ...match, match: 'prefix' }));
+      return { results: [...exactMatches, ...prefixMatches], suggestions: [], sure };
     }
-    const words = wordsOf(typed);
+    const words = tokenizeQuery(typed);
     const rows = [...whole, ...inner, ...prefixMatches];
     // Skip the per-word search when the query matched a translation ("to run") or has no space (e-pasts).
     const isOneWord = words.length < 2 || (sure && (whole[0]?.via || !typed.includes(' ')));

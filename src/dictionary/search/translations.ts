@@ -1,4 +1,4 @@
-import { fold, wordsOf } from '@/latvian/text';
+import { fold, tokenizeQuery } from '@/latvian/text';
 import type { Bundle, Probe } from '../bundle';
 import { spellingsOf, withoutLeadingWord } from '../equivalents';
 import type { TargetLanguage } from '../languages';
@@ -49,6 +49,11 @@ function preferring(matches: Match[], test: (spelling: string) => boolean): Matc
   return [...ahead, ...matches.filter((match) => !ahead.includes(match))];
 }
 
+/** Returns `lemma` without its ending and any fleeting Cyrillic vowel before it (день, дня). */
+function getInvariantPrefix(lemma: string): string {
+  return lemma.slice(0, -2).replace(/[оеі]$/, '');
+}
+
 export interface TranslationMatches {
   whole: Match[];
   /** The query is an inflected form of the translation. */
@@ -66,7 +71,7 @@ export async function matchTranslations(
 ): Promise<TranslationMatches> {
   const kind = KIND[language];
   const key = translationKey(typed, language);
-  const words = wordsOf(key);
+  const words = tokenizeQuery(key);
   const irregular = IRREGULAR_FORMS[language].get(key);
   const stems = words.length === 1 ? stemsOfForm(withoutLeadingWord(typed), language) : [];
   const [whole = [], ofIrregular = [], ...rest] = await bundle.exact([
@@ -86,10 +91,10 @@ export async function matchTranslations(
     whole: preferring(exact, (text) =>
       [text, withoutLeadingWord(text), text.replaceAll('ё', 'е')].includes(typed),
     ),
-    // Stemmers also join houses to housing. An inflection leaves all but the lemma's end in place.
+    // Stemmers conflate "houses" with "housing", so lemmas that share a prefix with the query sort first.
     inflected: irregular
       ? inflected
-      : preferring(inflected, (text) => key.startsWith(translationKey(text, language).slice(0, -2))),
+      : preferring(inflected, (text) => key.startsWith(getInvariantPrefix(translationKey(text, language)))),
     inner: inner.filter(
       (match) => words.length === 1 || hasSpelling(match, (text) => fold(text).includes(key)),
     ),
