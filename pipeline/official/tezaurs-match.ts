@@ -32,22 +32,29 @@ export function stemsAgree(ours?: string | null, theirs?: string | null): boolea
     .every((stems, place) => stems.split(',').some((stem) => own[place]?.split(',').includes(stem)));
 }
 
-/** Having degrees does not make an adverb another word. */
-const family = (paradigm: string) => paradigm.replace('adverb-2', 'adverb');
+/** Removes the suffix that encodes consonant alternation or gradability: noun-2b to noun-2, adverb-2 to adverb. */
+function getInflectionClass(paradigm: string): string {
+  return paradigm.replace(/(\d[mf]?)[ab]/, '$1').replace('adverb-2', 'adverb');
+}
 
-function narrow(lexeme: Lexeme, candidates: Candidate[]): Candidate[] {
-  const alike = candidates.filter(
-    ({ form }) => form.paradigm && family(form.paradigm) === family(lexeme.paradigm),
+/** Returns the `candidates` that pass the strictest grammar comparison that any of them passes. */
+function selectClosestCandidates(lexeme: Lexeme, candidates: Candidate[]): Candidate[] {
+  const inflectionClass = getInflectionClass(lexeme.paradigm);
+  const sameClass = candidates.filter(
+    ({ form }) => getInflectionClass(form.paradigm ?? '') === inflectionClass,
   );
-  const sameStems = alike.filter(({ form }) => stemsAgree(lexeme.stems, form.stems));
-  return (
-    [sameStems, alike].find((list) => list.length > 0) ?? candidates.filter(({ form }) => !form.paradigm)
-  );
+  const sameParadigm = sameClass.filter(({ form }) => form.paradigm === lexeme.paradigm);
+  const sameStems = sameParadigm.filter(({ form }) => stemsAgree(lexeme.stems, form.stems));
+  const withoutParadigm = candidates.filter(({ form }) => !form.paradigm);
+  return [sameStems, sameParadigm, sameClass].find((matches) => matches.length > 0) ?? withoutParadigm;
 }
 
 export function matchTezaurs(lexemes: Lexeme[], source: SourceEntry[]): Map<Lexeme, TezaursMatch> {
   const candidatesOf = candidateFinder(source);
-  const found = lexemes.map((lexeme) => ({ lexeme, candidates: narrow(lexeme, candidatesOf(lexeme)) }));
+  const found = lexemes.map((lexeme) => ({
+    lexeme,
+    candidates: selectClosestCandidates(lexeme, candidatesOf(lexeme)),
+  }));
   const claims = Map.groupBy(
     found.flatMap(({ candidates }) => candidates),
     ({ form }) => form,

@@ -30,6 +30,16 @@ test('a derivative form matches, and a hidden one does not', async () => {
   assert.deepEqual([sensesOf(await entry(6)), sensesOf(await entry(3))], [['1 1 Straujš.'], []]);
 });
 
+test('a paradigm that differs only in consonant alternation matches', async () => {
+  const { entry } = await smallBundle({ tezaurs });
+  assert.deepEqual(sensesOf(await entry(8)), ['1 1 Dokuments.']);
+});
+
+test('a paradigm of another declension does not match', async () => {
+  const { entry } = await smallBundle({ tezaurs: scratchFile('t.xml', XML.replace('noun-5fb', 'noun-0')) });
+  assert.deepEqual((await entry(8)).tezaurs, []);
+});
+
 test('homonyms keep their own numbers, and only a sure match changes the pronunciation', async () => {
   const { entry } = await smallBundle({ tezaurs });
   assert.deepEqual(sensesOf(await entry(9)), ['1 1 Augi.', '2 1 Telpa.']);
