@@ -13,7 +13,7 @@ export type Tables = Record<string, SQLInputValue[][]>;
 export function writeBundle(file: string, tables: Tables, about: Omit<Meta['about'], 'version'>): string {
   const database = new DatabaseSync(':memory:');
   const hash = createHash('sha256').update(SCHEMA).update(JSON.stringify(about));
-  database.exec(`PRAGMA page_size = 8192; ${SCHEMA} BEGIN`);
+  database.exec(`PRAGMA page_size = 32768; ${SCHEMA} BEGIN`);
   for (const [table, rows] of Object.entries(tables)) {
     if (!rows[0]) continue;
     const insert = database.prepare(`INSERT INTO ${table} VALUES (${rows[0].map(() => '?').join()})`);

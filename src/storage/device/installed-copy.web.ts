@@ -21,13 +21,27 @@ async function store(sourceDatabase: SQLiteDatabase) {
   }
 }
 
+/** Byte offsets of two fields of the SQLite file header. */
+const PAGE_SIZE_OFFSET = 16;
+const PAGE_COUNT_OFFSET = 28;
+
+/** Checks the length here, because expo-sqlite reads out of bounds when it deserializes a truncated file. */
+async function downloadBundle(): Promise<Uint8Array> {
+  const response = await fetch(bundleAsset().uri);
+  const buffer = await response.arrayBuffer();
+  const header = new DataView(buffer);
+  const expectedLength = header.getUint16(PAGE_SIZE_OFFSET) * header.getUint32(PAGE_COUNT_OFFSET);
+  if (buffer.byteLength !== expectedLength) {
+    throw new Error(`${response.url} returned ${buffer.byteLength} bytes, expected ${expectedLength}`);
+  }
+  return new Uint8Array(buffer);
+}
+
 export const installedCopy: InstalledCopy = {
   open: openBundleFile,
   async replace() {
-    const response = await fetch(bundleAsset().uri);
-    const source = await deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer()));
+    const source = await deserializeDatabaseAsync(await downloadBundle());
     try {
-      await source.execAsync('SELECT version FROM seal');
       await store(source);
     } finally {
       // After a failed copy the source refuses to close, which must not hide the cause.
