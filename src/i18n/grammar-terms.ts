@@ -1,6 +1,7 @@
 import type { Word } from '@/dictionary/word';
 import { CASES, hasTags } from '@/latvian/grammar';
 import { formsOf, type Form } from '@/latvian/inflection/engine';
+import type { Grid } from '@/latvian/inflection/pages';
 import type { Translate } from './i18n';
 
 /** Each kind of form that has a name of its own, the more particular first. */
@@ -24,6 +25,7 @@ const VERB_FORMS = [
   'rel.fut.perf',
   'rel.prs',
   'rel.fut',
+  'rel',
   'cond.perf',
   'cond',
   'imp',
@@ -62,6 +64,15 @@ export function describeTags(t: Translate, tags: string): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** Returns the row or column header for `tags`. Empty `tags` denote the unmarked tense or degree. */
+export function describeGridHeader(t: Translate, { title }: Grid, tags: string): string {
+  if (tags === '') return t(title ? 'tag.ind.prs' : 'facet.degree.plain');
+  const caseName = CASES.find((name) => name === tags);
+  if (caseName) return t(`tag.${caseName}`);
+  if (tags === 'perf') return t('table.perfect');
+  return PRONOUNS[tags] ?? describeTags(t, /^(?:prs|pst|fut)/.test(tags) ? `ind.${tags}` : tags);
 }
 
 /** What an exercise asks for. It names the person by pronoun ("es, past"), and leaves nothing implied. */
@@ -112,7 +123,7 @@ export function describeGrammar(t: Translate, word: Word): string {
     lacks && lacks !== 'degrees' && t(`lacks.${lacks}`),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\u00a0· ');
 }
 
 /** "pērku, pērc, pērk; pirku", or nothing for a word that is no verb. */

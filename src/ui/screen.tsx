@@ -74,7 +74,7 @@ export function Scroll({ children, gap = 'xl' }: { children: ReactNode; gap?: ke
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xs },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: SPACE.xs },
   tabHeader: { paddingLeft: SPACE.l },
   scroll: { flexGrow: 1, padding: SPACE.l, paddingTop: SPACE.s },
 });

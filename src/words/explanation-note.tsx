@@ -4,6 +4,9 @@ import { useI18n } from '@/i18n/use-i18n';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
+/** Prevents a line break after a suffix's leading hyphen. */
+const WORD_JOINER = '\u2060';
+
 /** Heads the rows of a word's parts, and says plainly that they are a guess. */
 export function ExplanationNote({
   explanation: { lemma, forms, prefixes, parts, suffix },
@@ -12,7 +15,7 @@ export function ExplanationNote({
 }) {
   const { t } = useI18n();
   const before = prefixes.map(({ kind, text }) => [`${text}-`, t(`affix.${kind}`)]);
-  const after = suffix ? [[`-${suffix.text}`, t(`affix.${suffix.kind}`)]] : [];
+  const after = suffix ? [[`-${WORD_JOINER}${suffix.text}`, t(`affix.${suffix.kind}`)]] : [];
   const pieces = [...before, ...parts.map((part) => [part.lemma]), ...after];
   return (
     <Column padded gap="xs">

@@ -40,7 +40,7 @@ export function WordRow({ listed, sense = listed.via?.sense, note, onPress = ope
             {word.lemma}
           </Text>
           <Text size="small" tone="muted">
-            {note ?? describeClass(t, word) + (word.rank ? ` · #${word.rank}` : '')}
+            {note ?? describeClass(t, word) + (word.rank ? ` · ${t('word.rank', { rank: word.rank })}` : '')}
           </Text>
         </View>
         <Text lang={targetLang}>

@@ -87,7 +87,7 @@ test('a star that cannot be stored says so, and one that can reaches Favourites'
   await pressNamed('button', 'Add to favourites');
   await pressNamed('button', 'Back');
   await pressNamed('tab', 'Favourites');
-  await see('By alphabet');
+  await see('A–Z');
   expect(await see('suns')).toBeOnTheScreen();
 });
 

@@ -61,6 +61,7 @@ export const grammar = {
   'tag.ind.pst': 'past',
   'tag.ind.fut': 'future',
   'tag.perf': 'compound tenses',
+  'table.perfect': 'perfect',
   'tag.ind.prs.perf': 'present perfect',
   'tag.ind.pst.perf': 'past perfect',
   'tag.ind.fut.perf': 'future perfect',

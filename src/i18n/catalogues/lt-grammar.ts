@@ -62,6 +62,7 @@ export const grammar: GrammarTerms = {
   'tag.ind.pst': 'būtasis laikas',
   'tag.ind.fut': 'būsimasis laikas',
   'tag.perf': 'sudėtiniai laikai',
+  'table.perfect': 'sudėtinė forma',
   'tag.ind.prs.perf': 'sudėtinis esamasis laikas',
   'tag.ind.pst.perf': 'sudėtinis būtasis laikas',
   'tag.ind.fut.perf': 'sudėtinis būsimasis laikas',

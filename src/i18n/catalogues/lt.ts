@@ -70,6 +70,7 @@ export const lt: Catalogue = {
   'language.lt': 'Lietuviškai',
 
   'entry.audio': 'Garso įrašai bus vėliau',
+  'word.rank': 'Nr. {rank}',
   'entry.rank': 'Nr. {rank} pagal dažnį',
   'entry.machineTranslated': 'mašininis vertimas',
   'entry.machineWritten':
@@ -173,8 +174,8 @@ export const lt: Catalogue = {
   'verdict.synonym': '„{answer}“ taip pat tinka. Šios kortelės žodis:',
   'verdict.wrong': 'Šįkart neteisingai',
 
-  'progress.seen': 'matyti žodžiai',
-  'progress.mastered': 'išmokti žodžiai',
+  'progress.seen': '{count, plural, one {matytas žodis} few {matyti žodžiai} other {matytų žodžių}}',
+  'progress.mastered': '{count, plural, one {išmoktas žodis} few {išmokti žodžiai} other {išmoktų žodžių}}',
   'progress.streak': '{count, plural, one {diena} few {dienos} other {dienų}} iš eilės',
   'progress.month': '{count, plural, one {# kartojimas} few {# kartojimai} other {# kartojimų}} per 30 dienų',
   'progress.week': 'Artimiausios savaitės kartojimai',

@@ -62,6 +62,7 @@ export const grammar: GrammarTerms = {
   'tag.ind.pst': 'pagātne',
   'tag.ind.fut': 'nākotne',
   'tag.perf': 'saliktie laiki',
+  'table.perfect': 'saliktā tagadne',
   'tag.ind.prs.perf': 'saliktā tagadne',
   'tag.ind.pst.perf': 'saliktā pagātne',
   'tag.ind.fut.perf': 'saliktā nākotne',

@@ -70,6 +70,7 @@ export const lv: Catalogue = {
   'language.lt': 'Lietuviski',
 
   'entry.audio': 'Audio būs vēlāk',
+  'word.rank': 'Nr. {rank}',
   'entry.rank': '{rank}. pēc biežuma',
   'entry.machineTranslated': 'mašīntulkojums',
   'entry.machineWritten':
@@ -172,8 +173,8 @@ export const lv: Catalogue = {
   'verdict.synonym': 'Arī „{answer}” ir pareizi. Šīs kartītes vārds:',
   'verdict.wrong': 'Šoreiz nepareizi',
 
-  'progress.seen': 'redzētie vārdi',
-  'progress.mastered': 'apgūtie vārdi',
+  'progress.seen': '{count, plural, zero {redzētu vārdu} one {redzēts vārds} other {redzēti vārdi}}',
+  'progress.mastered': '{count, plural, zero {apgūtu vārdu} one {apgūts vārds} other {apgūti vārdi}}',
   'progress.streak': '{count, plural, zero {dienas} one {diena} other {dienas}} pēc kārtas',
   'progress.month':
     '{count, plural, zero {# atkārtojumu} one {# atkārtojums} other {# atkārtojumi}} 30 dienās',

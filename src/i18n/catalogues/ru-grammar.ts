@@ -62,6 +62,7 @@ export const grammar: GrammarTerms = {
   'tag.ind.pst': 'прошедшее время',
   'tag.ind.fut': 'будущее время',
   'tag.perf': 'сложные времена',
+  'table.perfect': 'сложная форма',
   'tag.ind.prs.perf': 'сложное настоящее',
   'tag.ind.pst.perf': 'сложное прошедшее',
   'tag.ind.fut.perf': 'сложное будущее',

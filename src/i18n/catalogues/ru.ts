@@ -70,6 +70,7 @@ export const ru: Catalogue = {
   'language.lt': 'По-литовски',
 
   'entry.audio': 'Озвучка появится позже',
+  'word.rank': '№ {rank}',
   'entry.rank': '№ {rank} по частоте',
   'entry.machineTranslated': 'машинный перевод',
   'entry.machineWritten':
@@ -173,8 +174,8 @@ export const ru: Catalogue = {
   'verdict.synonym': '«{answer}»\u00a0— тоже верно. Слово на этой карточке:',
   'verdict.wrong': 'Неверно',
 
-  'progress.seen': 'просмотрено',
-  'progress.mastered': 'выучено',
+  'progress.seen': '{count, plural, one {слово} few {слова} other {слов}} начато',
+  'progress.mastered': '{count, plural, one {слово} few {слова} other {слов}} выучено',
   'progress.streak': '{count, plural, one {день} few {дня} other {дней}} подряд',
   'progress.month':
     '{count, plural, one {# повторение} few {# повторения} other {# повторений}} за\u00a030\u00a0дней',

@@ -63,6 +63,7 @@ export const grammar: GrammarTerms = {
   'tag.ind.pst': 'минулий час',
   'tag.ind.fut': 'майбутній час',
   'tag.perf': 'складені часи',
+  'table.perfect': 'складена форма',
   'tag.ind.prs.perf': 'складений теперішній час',
   'tag.ind.pst.perf': 'складений минулий час',
   'tag.ind.fut.perf': 'складений майбутній час',

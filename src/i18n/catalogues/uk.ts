@@ -69,6 +69,7 @@ export const uk: Catalogue = {
   'language.lt': 'Литовською',
 
   'entry.audio': 'Озвучення з’явиться згодом',
+  'word.rank': '№ {rank}',
   'entry.rank': '№ {rank} за частотою',
   'entry.machineTranslated': 'машинний переклад',
   'entry.machineWritten': 'Ці тлумачення, приклади й переклади написала мовна модель. У них можливі помилки.',
@@ -171,8 +172,8 @@ export const uk: Catalogue = {
   'verdict.synonym': '«{answer}» — теж правильно. Слово на цій картці:',
   'verdict.wrong': 'Неправильно',
 
-  'progress.seen': 'розпочато слів',
-  'progress.mastered': 'вивчено слів',
+  'progress.seen': '{count, plural, one {слово} few {слова} other {слів}} почато',
+  'progress.mastered': '{count, plural, one {слово} few {слова} other {слів}} вивчено',
   'progress.streak': '{count, plural, one {день} few {дні} other {днів}} поспіль',
   'progress.month': '{count, plural, one {# повторення} few {# повторення} other {# повторень}} за 30 днів',
   'progress.week': 'Повторення на тиждень уперед',

@@ -25,7 +25,7 @@ export function Headword({ word }: { word: Word }) {
         <IconButton disabled icon="VolumeX" label={t('entry.audio')} />
       </Row>
       <Text size="small" tone="muted">
-        {describeGrammar(t, word) + (word.rank ? ` · ${t('entry.rank', { rank: word.rank })}` : '')}
+        {describeGrammar(t, word) + (word.rank ? `\u00a0· ${t('entry.rank', { rank: word.rank })}` : '')}
       </Text>
       {parts !== '' && (
         <Text serif lang="lv">

@@ -54,8 +54,8 @@ export function Activity({ tally }: { tally: Tally }) {
       <Figures
         size="display"
         figures={[
-          [t('progress.seen'), tally.seen.size],
-          [t('progress.mastered'), tally.mastered.size],
+          [t('progress.seen', { count: tally.seen.size }), tally.seen.size],
+          [t('progress.mastered', { count: tally.mastered.size }), tally.mastered.size],
           [t('progress.streak', { count: streak }), streak],
         ]}
       />

@@ -40,8 +40,8 @@ export function CardView({ card, queue, typing, onGrade }: Props) {
       <>
         <Scroll>
           <Panel style={styles.card}>
-            {front}
             {judged && <VerdictView {...judged} accepted={[word.lemma]} />}
+            {front}
             <CardBack card={card} />
           </Panel>
         </Scroll>

@@ -52,10 +52,9 @@ export function GradeButtons({
 const styles = StyleSheet.create({
   grade: {
     flexGrow: 1,
-
     minHeight: 56,
     alignItems: 'center',
-    paddingHorizontal: SPACE.xs,
+    padding: SPACE.xs,
     borderRadius: RADIUS.m,
   },
 });

@@ -1,7 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
-import { describeTags, PRONOUNS } from '@/i18n/grammar-terms';
-import type { Translate } from '@/i18n/i18n';
+import { describeGridHeader, PRONOUNS } from '@/i18n/grammar-terms';
 import { useI18n } from '@/i18n/use-i18n';
 import { CASES } from '@/latvian/grammar';
 import type { Form } from '@/latvian/inflection/engine';
@@ -23,14 +22,6 @@ const QUESTIONS: Record<string, string> = {
 };
 /** A generous width of one letter, in points, so that a column is never too narrow for its forms. */
 const LETTER = { form: 9.4, label: 7.9 };
-
-function describe(t: Translate, { title }: Grid, tags: string): string {
-  if (tags === '') return t(title ? 'tag.ind.prs' : 'facet.degree.plain');
-  const name = CASES.find((each) => each === tags);
-  if (name) return t(`tag.${name}`);
-  if (tags === 'perf') return t('tag.ind.prs.perf');
-  return PRONOUNS[tags] ?? describeTags(t, /^(?:prs|pst|fut)/.test(tags) ? `ind.${tags}` : tags);
-}
 
 function Cell({ forms, marked }: { forms: Form[]; marked: boolean }) {
   const { t } = useI18n();
@@ -77,9 +68,10 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
     Math.max(...texts.map(({ length }) => length)) * letter * scale;
   const labelWidth =
     widest(
-      rows.flatMap((row) => describe(t, grid, row).split(' ')),
+      rows.flatMap((row) => describeGridHeader(t, grid, row).split(' ')),
       LETTER.label,
-    ) + SPACE.xs;
+    ) +
+    SPACE.xs * scale;
   const widthOf = (column: string) =>
     SPACE.m +
     Math.max(
@@ -87,7 +79,7 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
         rows.flatMap((row) => cell(row, column).map(({ form }) => form)),
         LETTER.form,
       ),
-      column ? widest(describe(t, grid, column).split(' '), LETTER.label) : 0,
+      column ? widest(describeGridHeader(t, grid, column).split(' '), LETTER.label) : 0,
     );
   const spare = width - Math.max(...columns.map(widthOf));
   const stacked = labelWidth > spare;
@@ -116,7 +108,7 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
               {shown.map((column) => (
                 <View key={column} role="columnheader" style={{ flexGrow: widthOf(column), flexBasis: 1 }}>
                   <Text size="small" strong tone="muted" style={styles.cell}>
-                    {describe(t, grid, column)}
+                    {describeGridHeader(t, grid, column)}
                   </Text>
                 </View>
               ))}
@@ -126,7 +118,7 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
             <View key={row} role="row" style={[styles.row, border]}>
               <View role="rowheader" style={label}>
                 <Text size="small" lang={PRONOUNS[row] ? 'lv' : undefined}>
-                  {describe(t, grid, row)}
+                  {describeGridHeader(t, grid, row)}
                 </Text>
                 {QUESTIONS[row] && (
                   <Text size="small" serif tone="muted" lang="lv">
