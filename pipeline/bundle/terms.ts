@@ -16,7 +16,7 @@ import { likeliestFirst } from '@/dictionary/reader/likelihood';
 import { splitList, translationOf, type Word } from '@/dictionary/word';
 import { createStemmer, type Affixes } from '@/latvian/inflection/candidate-stems';
 import { stemsOf } from '@/latvian/inflection/engine';
-import { clean, fold, wordsOf } from '@/latvian/text';
+import { clean, fold, removeSeparators, wordsOf } from '@/latvian/text';
 
 type TermRow = [kind: number, key: string, postings: number[]];
 
@@ -90,7 +90,9 @@ export function indexWords(words: Word[], affixes: Affixes) {
   for (const word of words) {
     vocabulary.lv.add(word.lemma);
     add(KIND.typedLemma, clean(word.lemma), posting(word.n));
-    add(KIND.lemma, fold(clean(word.lemma)), posting(word.n));
+    const foldedLemma = fold(clean(word.lemma));
+    for (const key of new Set([foldedLemma, removeSeparators(foldedLemma)]))
+      add(KIND.lemma, key, posting(word.n));
     for (const stem of stemsOf(word)) add(KIND.stem, stem, posting(word.n));
     addTranslations(word);
   }

@@ -28,6 +28,9 @@ const unmark = (letter: string) => PLAIN.charAt(MARKED.indexOf(letter));
 /** Strips diacritics from cleaned text, letter for letter. Keeps й, ї and ґ: мой is not мои. */
 export const fold = (cleaned: string): string => cleaned.replace(MARKED_LETTER, unmark);
 
+/** Removes spaces and hyphens, which writers often omit or add: u.c., epasts, darba devējs. */
+export const removeSeparators = (text: string): string => text.replace(/[ -]/g, '');
+
 export const isCyrillic = (text: string): boolean => /[\u0400-\u04ff]/.test(text);
 
 /** A word, with its inner hyphens and apostrophes: e-pasts, п'ять. */

@@ -9,6 +9,7 @@ export type SuffixKind =
   | 'action'
   | 'agent'
   | 'femaleAgent'
+  | 'person'
   | 'result'
   | 'reflexive'
   | 'active'
@@ -71,6 +72,8 @@ function ofNoun(word: Grammar, stem: string): Derivative[] {
       make('diminutive', soften(stem), plural ? many : one, own, plural ? { lacks } : {}),
     ),
     ...(PERSON.test(lemma) || /(?:tāj|ēj)s$/.test(lemma) ? [feminineOf(word)] : []),
+    make('person', stem, 'nieks', 'noun-1a'),
+    make('person', stem, 'niece', 'noun-5fa'),
     make('adjective', soften(stem), 'īgs', 'adj-1'),
     make('adjective', soften(stem.replace(/i[jk]$/, '')), 'isks', 'adj-1'),
     make('adjective', stem, 'ains', 'adj-1'),

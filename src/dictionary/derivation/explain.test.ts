@@ -12,6 +12,7 @@ const EXPLANATIONS = {
   ķemmēšanos: 'ķemmēšanās = ķemmēties + -šanās (action)',
   gludinātājiem: 'gludinātājs = gludināt + -tājs (agent)',
   gludinātājai: 'gludinātāja = gludināt + -tāja (femaleAgent)',
+  skūterniekiem: 'skūternieks = skūteris + -nieks (person)',
   visgaršīgāk: 'garšīgi = garšīgs + -i (adverb)',
   nesulīgam: 'nesulīgs = ne- + sulīgs',
   bezkartupeļu: 'bezkartupelis = bez- + kartupelis',

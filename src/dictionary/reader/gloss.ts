@@ -39,14 +39,9 @@ async function addSpacedAbbreviations(bundle: Bundle, text: string, glosses: Glo
       .map((length) => glosses.slice(start, start + length))
       .filter((run) => run.length > 1 && run.every(({ token }) => text[token.end] === '.')),
   );
-  const spellings = runs.flatMap((run) =>
-    ['. ', '.'].map((gap) => ({ run, typed: run.map(({ token }) => clean(token.text)).join(gap) })),
-  );
-  const found = await matchLatvian(
-    bundle,
-    spellings.map(({ typed }) => typed),
-  );
-  for (const [index, { run }] of spellings.entries()) {
+  const spellings = runs.map((run) => run.map(({ token }) => clean(token.text)).join('. '));
+  const found = await matchLatvian(bundle, spellings);
+  for (const [index, run] of runs.entries()) {
     const matches = found[index]?.filter(isAbbreviation) ?? [];
     if (matches.length > 0) for (const gloss of run) gloss.readings = matches;
   }

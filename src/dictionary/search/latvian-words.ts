@@ -1,11 +1,11 @@
 import { completionOf, readingsOf } from '@/latvian/inflection/engine';
-import { clean, fold } from '@/latvian/text';
+import { clean, fold, removeSeparators } from '@/latvian/text';
 import type { Bundle, Probe } from '../bundle';
 import { KIND, wordOfPosting } from '../schema';
 import type { Word } from '../word';
 import { inTiers, type Match } from './match';
 
-/** Lemma, then form, as typed; then the same after folding. */
+/** Lemma, then form, as typed; then the same after folding; then the lemma without separators. */
 function matchWord(word: Word, typed: string, folded: string): readonly [number, Match] | undefined {
   const lemma = clean(word.lemma);
   const readings = readingsOf(word, folded);
@@ -13,9 +13,13 @@ function matchWord(word: Word, typed: string, folded: string): readonly [number,
   const found = asTyped.length > 0 ? asTyped : readings;
   const listed = found.filter((form) => !form.unlisted);
   const forms = listed.length > 0 ? listed : found;
-  const tier = [lemma === typed, asTyped.length > 0, fold(lemma) === folded, readings.length > 0].indexOf(
-    true,
-  );
+  const tier = [
+    lemma === typed,
+    asTyped.length > 0,
+    fold(lemma) === folded,
+    readings.length > 0,
+    removeSeparators(fold(lemma)) === removeSeparators(folded),
+  ].indexOf(true);
   return tier < 0 ? undefined : [tier, { word, match: tier % 2 ? 'form' : 'lemma', forms }];
 }
 
@@ -34,7 +38,11 @@ export function matchCandidates(candidates: Word[], typed: string): Match[] {
 
 export function probesFor(stemmer: Bundle['stemmer'], typed: string): Probe[] {
   const folded = fold(typed);
-  return [[KIND.lemma, folded], ...stemmer.ofWholeForm(folded).map((stem): Probe => [KIND.stem, stem])];
+  const lemmaKeys = [...new Set([folded, removeSeparators(folded)])];
+  return [
+    ...lemmaKeys.map((key): Probe => [KIND.lemma, key]),
+    ...stemmer.ofWholeForm(folded).map((stem): Probe => [KIND.stem, stem]),
+  ];
 }
 
 /** The words that each group of probes finds, in two queries however many groups there are. */

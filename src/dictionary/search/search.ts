@@ -77,7 +77,8 @@ async function wholeWordMatches(bundle: Bundle, { typed, latvian, languages, pre
   const inflected =
     whole.length === 0 ? translated.flatMap((each) => each.inflected) : (ofPreferred?.inflected ?? []);
   return {
-    whole: [...whole, ...(/[āēīģķļņ]/.test(typed) ? [] : inflected)],
+    whole,
+    inflected: /[āēīģķļņ]/.test(typed) ? [] : inflected,
     sure: whole.length > 0,
     inner: [
       ...fromLatvian.filter(({ match }) => match === 'partial'),
@@ -93,6 +94,21 @@ async function findPrefixMatches(bundle: Bundle, { typed, latvian, languages, li
     : rows;
 }
 
+/**
+ * Discards `stemMatches` when the query is a prefix of a Latvian lemma: "zin" stems to Lithuanian
+ * žinia, but is usually an incomplete zināt. English collides rarely ("pens", pensija), so its matches
+ * are kept when it is the preferred language.
+ */
+function filterStemMatches(
+  stemMatches: Match[],
+  prefixMatches: Match[],
+  { typed, preferred }: Query,
+): Match[] {
+  const isLemmaPrefix = prefixMatches.some(({ word }) => word.lemma.toLowerCase().startsWith(typed));
+  if (!isLemmaPrefix) return stemMatches;
+  return preferred === 'en' ? stemMatches.filter(({ via }) => via?.language === 'en') : [];
+}
+
 const partsOf = (explanation?: Explanation): Match[] =>
   explanation?.parts.map((word) => ({ word, match: 'derived' })) ?? [];
 
@@ -101,8 +117,9 @@ async function wordByWord(bundle: Bundle, words: string[], options: SearchOption
   const lists = await Promise.all(
     [...new Set(words)].map(async (word) => {
       const query = toQuery(word, { ...options, limit: 0 });
-      const { whole } = await wholeWordMatches(bundle, query);
-      return whole.length === 0 && query.latvian ? partsOf(await explain(bundle, word)) : whole;
+      const { whole, inflected } = await wholeWordMatches(bundle, query);
+      const matches = [...whole, ...inflected];
+      return matches.length === 0 && query.latvian ? partsOf(await explain(bundle, word)) : matches;
     }),
   );
   return [...lists.flatMap((list) => list.slice(0, 1)), ...lists.flatMap((list) => list.slice(1, 3))];
@@ -113,7 +130,7 @@ export function createSearch(bundle: Bundle) {
 
   async function find(typed: string, options: SearchOptions): Promise<Answer & { sure: boolean }> {
     const query = toQuery(typed, options);
-    const [{ whole, inner, sure }, prefixMatches] = await Promise.all([
+    const [{ whole, inflected, inner, sure }, prefixMatches] = await Promise.all([
       wholeWordMatches(bundle, query),
       findPrefixMatches(bundle, query),
     ]);
@@ -124,7 +141,8 @@ export function createSearch(bundle: Bundle) {
       return { results: [...exactMatches, ...prefixMatches], suggestions: [], sure };
     }
     const words = tokenizeQuery(typed);
-    const rows = [...whole, ...inner, ...prefixMatches];
+    const stemMatches = filterStemMatches(inflected, prefixMatches, query);
+    const rows = [...whole, ...stemMatches, ...inner, ...prefixMatches];
     // Skip the per-word search when the query matched a translation ("to run") or has no space (e-pasts).
     const isOneWord = words.length < 2 || (sure && (whole[0]?.via || !typed.includes(' ')));
     if (!isOneWord) rows.push(...(await wordByWord(bundle, words, options)));
@@ -133,7 +151,7 @@ export function createSearch(bundle: Bundle) {
     const spoken: Language[] = query.latvian ? ['lv', ...query.languages.slice(0, 1)] : query.languages;
     const [guess, near] = await Promise.all([
       query.latvian ? explain(bundle, typed) : undefined,
-      rows.length === whole.length ? suggest(fold(typed), spoken) : [],
+      rows.length === stemMatches.length ? suggest(fold(typed), spoken) : [],
     ]);
     // One slip away from a headword, two words that happen to fit are chance.
     const isTypo = guess && guess.parts.length > 1 && near.some(({ cost }) => cost <= 1);

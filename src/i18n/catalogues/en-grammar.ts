@@ -117,6 +117,7 @@ export const grammar = {
   'affix.feminine': 'feminine: a woman',
   'affix.action': 'the act of doing it',
   'affix.agent': 'someone or something that does it',
+  'affix.person': 'a person connected with it',
   'affix.femaleAgent': 'a woman who does it',
   'affix.result': 'the result of doing it',
   'affix.reflexive': 'reflexive: oneself, each other or by itself',

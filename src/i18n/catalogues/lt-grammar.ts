@@ -118,6 +118,7 @@ export const grammar: GrammarTerms = {
   'affix.feminine': 'moteriškoji giminė',
   'affix.action': 'veiksmo pavadinimas',
   'affix.agent': 'veikėjas arba įrankis',
+  'affix.person': 'su tuo susijęs asmuo',
   'affix.femaleAgent': 'veikėja',
   'affix.result': 'veiksmo rezultatas',
   'affix.reflexive': 'sangrąžinis veiksmažodis',

@@ -118,6 +118,7 @@ export const grammar: GrammarTerms = {
   'affix.feminine': 'sieviešu dzimte',
   'affix.action': 'darbības nosaukums',
   'affix.agent': 'darītājs vai rīks',
+  'affix.person': 'ar to saistīts cilvēks',
   'affix.femaleAgent': 'darītāja',
   'affix.result': 'darbības rezultāts',
   'affix.reflexive': 'atgriezenisks darbības vārds',

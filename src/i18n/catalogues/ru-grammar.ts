@@ -118,6 +118,7 @@ export const grammar: GrammarTerms = {
   'affix.feminine': 'лицо женского пола',
   'affix.action': 'название действия',
   'affix.agent': 'тот, кто это делает, или орудие',
+  'affix.person': 'человек, связанный с этим',
   'affix.femaleAgent': 'та, кто это делает',
   'affix.result': 'результат действия',
   'affix.reflexive': 'возвратный глагол: себя, друг друга или само собой',

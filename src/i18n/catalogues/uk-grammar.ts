@@ -119,6 +119,7 @@ export const grammar: GrammarTerms = {
   'affix.feminine': 'назва особи жіночої статі',
   'affix.action': 'назва дії',
   'affix.agent': 'той, хто це робить, або знаряддя',
+  'affix.person': 'людина, що має до цього стосунок',
   'affix.femaleAgent': 'жінка, яка це робить',
   'affix.result': 'результат дії',
   'affix.reflexive': 'зворотне дієслово: себе, одне одного або само собою',

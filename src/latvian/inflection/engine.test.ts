@@ -57,6 +57,7 @@ const TABLES = {
     'ind.prs.1.sg=ceļos, ind.prs.2.sg=celies, ind.prs.3=ceļas, ind.pst.3=cēlās',
   'pārdot verb-1 stems=pārdo;pārdod;pārdev': 'ind.prs.2.sg=pārdod, ind.pst.1.sg=pārdevu',
   'domāt verb-2': 'ind.prs.2.sg=domā, imp.2.pl=domājiet, deb=jādomā',
+  'dabūt verb-2': 'ind.prs.1.sg=dabūju/dabūnu, ind.prs.3=dabū/dabūn, imp.2.pl=dabūjiet',
   'mazgāties verb-2r': 'ind.prs.2.sg=mazgājies, ind.prs.3=mazgājas',
   'lasīt verb-3a': 'ind.prs.3=lasa, ind.prs.1.pl=lasām, conv2=lasām',
   'gribēt verb-3a': 'ind.prs.3=grib, ind.prs.1.pl=gribam',

@@ -61,7 +61,13 @@ export function verbStems({ lemma, paradigm, stems }: Grammar): VerbStems {
   }
   if (paradigm.startsWith('verb-2')) {
     const short = lemma.endsWith('ties') ? withJ : infinitive;
-    return { ...regular, present: [withJ], second: [[short, false]], third: [short] };
+    const variantStems = infinitive.endsWith('dabū') ? [`${infinitive}n`] : [];
+    return {
+      ...regular,
+      present: [withJ, ...variantStems],
+      second: [[short, false]],
+      third: [short, ...variantStems],
+    };
   }
   const base = infinitive.slice(0, -1);
   const present = paradigm.startsWith('verb-3b') ? changePresent(base) : base;
