@@ -74,6 +74,8 @@ function ofNoun(word: Grammar, stem: string): Derivative[] {
     ...(PERSON.test(lemma) || /(?:tāj|ēj)s$/.test(lemma) ? [feminineOf(word)] : []),
     make('person', stem, 'nieks', 'noun-1a'),
     make('person', stem, 'niece', 'noun-5fa'),
+    make('person', stem, 'ists', 'noun-1a'),
+    make('person', stem, 'iste', 'noun-5fb'),
     make('adjective', soften(stem), 'īgs', 'adj-1'),
     make('adjective', soften(stem.replace(/i[jk]$/, '')), 'isks', 'adj-1'),
     make('adjective', stem, 'ains', 'adj-1'),

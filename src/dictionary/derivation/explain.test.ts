@@ -13,6 +13,7 @@ const EXPLANATIONS = {
   gludinātājiem: 'gludinātājs = gludināt + -tājs (agent)',
   gludinātājai: 'gludinātāja = gludināt + -tāja (femaleAgent)',
   skūterniekiem: 'skūternieks = skūteris + -nieks (person)',
+  telefonistiem: 'telefonists = telefons + -ists (person)',
   visgaršīgāk: 'garšīgi = garšīgs + -i (adverb)',
   nesulīgam: 'nesulīgs = ne- + sulīgs',
   bezkartupeļu: 'bezkartupelis = bez- + kartupelis',
@@ -32,6 +33,10 @@ test('the parts of an explained word lead the results', async () => {
     results.map(({ word, match }) => `${word.lemma} ${match}`),
     ['kartupelis derived', 'pankūka derived'],
   );
+});
+
+test('an agent noun in -is is not parsed as a participle', async () => {
+  assert.equal(await explain(await opening, 'sprīžmetis'), undefined);
 });
 
 test('headwords, typos and nonsense get no explanation', async () => {

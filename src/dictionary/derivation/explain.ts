@@ -85,11 +85,14 @@ function asFirstPart(word: Word, folded: string): Front[] {
     word.pos === 'noun' ? readingsOf(word, folded).filter(({ tags }) => hasTags(tags, 'gen')) : [];
   const stems = blocksOf(word).map(([stem]) => stem);
   const whole = stems.length === 0 || word.paradigm === 'card-irreg' ? [word.lemma] : [];
+  // After a noun, -is forms an agent noun (puķkopis), not a past active participle.
+  const joins: Front['joins'] = (base, derivative, form) =>
+    isNominal(base, derivative, form) && !(word.pos === 'noun' && hasTags(form.tags, 'ptcp.pst.act'));
   // Several spellings can fold to the same key: kartupel-, kartupeļ-.
   const spellings = new Set([...stems, ...whole, ...genitives.map(({ form }) => form)]);
   return [...spellings]
     .filter((text) => fold(text) === folded)
-    .map((text) => ({ text, cost: Math.log(word.n), prefixes: [], parts: [word], joins: isNominal }));
+    .map((text) => ({ text, cost: Math.log(word.n), prefixes: [], parts: [word], joins }));
 }
 
 async function compoundFronts(bundle: Bundle, folded: string): Promise<Front[]> {

@@ -31,7 +31,7 @@ const OF_LEMMA: Rewrites = {
     [new RegExp(`і(${CONSONANT}+)ь?$`), 'е$1'],
     [/ка$/, 'ц'],
     [/га$/, 'з'],
-    [/(?:ува|[аиія])ти(?:ся)?$/, ''],
+    [/(?:[ую]ва|[аиія])ти(?:ся)?$/, ''],
   ],
   lt: [[/(?:[aiuy]s|[aė]|[yėo]?tis?)$/, '']],
 };
@@ -47,16 +47,20 @@ const OF_FORM: Rewrites = {
   ru: [[/(?:[ая](?:ми?|х)|[ое][вйм]|[аеиуыюя])$/, '']],
   uk: [
     [/(?:[ая](?:ми?|х)|[оеє](?:ві|[юм])|[ії]в|[аеиіїуюя])$/, ''],
-    [/(?:ува|[аиія])(?:в|л[аио])(?:ся)?$|[ауя](?:ю|ють|є|єш|ємо|єте)$/, ''],
+    [/(?:[ую]ва|[аиія])(?:в|л[аио])(?:ся)?$|[ауюя](?:ю|ють|є|єш|ємо|єте)$/, ''],
   ],
   lt: [[/(?:i?uose|[oėey](?:je|se|mis|ms)|i?a(?:ms|is)|i?[aąeęįoųu])$/, '']],
 };
 
+function applyRewrites(word: string, rules: [RegExp, string][]): string[] {
+  return rules
+    .filter(([pattern]) => pattern.test(word))
+    .map(([pattern, replacement]) => word.replace(pattern, replacement));
+}
+
 function stems(word: string, language: TargetLanguage, rewrites: Rewrites): string[] {
   const plain = word.replaceAll('ё', 'е');
-  const rewritten = rewrites[language]
-    .filter(([end]) => end.test(plain))
-    .map(([end, to]) => plain.replace(end, to));
+  const rewritten = applyRewrites(plain, rewrites[language]);
   // The English stemmer changes even a lemma (happy, happi), so a recovered lemma must pass through it.
   const all = language === 'en' ? [plain, ...rewritten].map(en) : [STEMMERS[language](plain), ...rewritten];
   return [...new Set(all.map(fold))].filter((stem) => stem.length > 1);
@@ -64,3 +68,10 @@ function stems(word: string, language: TargetLanguage, rewrites: Rewrites): stri
 
 export const stemsOfLemma = (lemma: string, language: TargetLanguage) => stems(lemma, language, OF_LEMMA);
 export const stemsOfForm = (form: string, language: TargetLanguage) => stems(form, language, OF_FORM);
+
+/** The Lithuanian stemmer also strips derivational suffixes, so its matches must satisfy the ending rules too. */
+export function isPlausibleInflection(form: string, lemma: string, language: TargetLanguage): boolean {
+  if (language !== 'lt') return true;
+  const lemmaStems = applyRewrites(lemma, OF_LEMMA.lt).map(fold);
+  return applyRewrites(form, OF_FORM.lt).some((stem) => lemmaStems.includes(fold(stem)));
+}

@@ -1,8 +1,10 @@
 import { clean, fold, fromKeyboardSpelling, isCyrillic, tokenizeQuery } from '@/latvian/text';
 import type { Bundle } from '../bundle';
 import { explain, type Explanation } from '../derivation/explain';
+import { spellingsOf } from '../equivalents';
 import { TARGET_LANGUAGES, writtenInCyrillic, type Language, type TargetLanguage } from '../languages';
 import { MAX_RESULTS } from '../schema';
+import { isPlausibleInflection } from './foreign-stems';
 import { completeLatvian, matchLatvian } from './latvian-words';
 import { oneRowPerWord, type Match } from './match';
 import { matchPhrases } from './phrases';
@@ -95,9 +97,8 @@ async function findPrefixMatches(bundle: Bundle, { typed, latvian, languages, li
 }
 
 /**
- * Discards `stemMatches` when the query is a prefix of a Latvian lemma: "zin" stems to Lithuanian
- * žinia, but is usually an incomplete zināt. English collides rarely ("pens", pensija), so its matches
- * are kept when it is the preferred language.
+ * When the query is a prefix of a Latvian lemma, keeps only the `stemMatches` that are plausible
+ * inflections in the preferred language: "zin" stems to Lithuanian žinia, but is an incomplete zināt.
  */
 function filterStemMatches(
   stemMatches: Match[],
@@ -106,7 +107,11 @@ function filterStemMatches(
 ): Match[] {
   const isLemmaPrefix = prefixMatches.some(({ word }) => word.lemma.toLowerCase().startsWith(typed));
   if (!isLemmaPrefix) return stemMatches;
-  return preferred === 'en' ? stemMatches.filter(({ via }) => via?.language === 'en') : [];
+  return stemMatches.filter(
+    ({ via }) =>
+      via?.language === preferred &&
+      spellingsOf(via.text).some((lemma) => isPlausibleInflection(typed, lemma, preferred)),
+  );
 }
 
 const partsOf = (explanation?: Explanation): Match[] =>
