@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Dictionary } from '@/dictionary/dictionary';
-import type { Word } from '@/dictionary/word';
+import type { Entry, Word } from '@/dictionary/word';
 import { useServices } from './services';
 
 /**
@@ -32,6 +32,24 @@ export function useQuery<T>(query: (dictionary: Dictionary) => Promise<T>, delay
 export const useWords = (ids: readonly number[]): Word[] | undefined =>
   useQuery(useCallback((dictionary) => dictionary.words(ids), [ids]));
 
-/** The entry, or null if the dictionary has no such id. */
-export const useEntry = (id: number) =>
-  useQuery(useCallback(async (dictionary) => (await dictionary.entries([id]))[0] ?? null, [id]));
+/** A one-entry cache, so that a screen can show a preloaded or already open entry in its first render. */
+const lastLoadedEntry = new WeakMap<Dictionary, Entry>();
+
+function getCachedEntry(dictionary: Dictionary, id: number): Entry | undefined {
+  const entry = lastLoadedEntry.get(dictionary);
+  return entry?.word.id === id ? entry : undefined;
+}
+
+export async function loadEntry(dictionary: Dictionary, id: number): Promise<Entry | null> {
+  const entry = getCachedEntry(dictionary, id) ?? (await dictionary.entries([id]))[0];
+  if (!entry) return null;
+  lastLoadedEntry.set(dictionary, entry);
+  return entry;
+}
+
+/** Returns undefined while loading, and null if the dictionary has no such `id`. */
+export function useEntry(id: number): Entry | null | undefined {
+  const { dictionary } = useServices();
+  const entry = useQuery(useCallback(() => loadEntry(dictionary, id), [dictionary, id]));
+  return entry === undefined ? getCachedEntry(dictionary, id) : entry;
+}

@@ -87,15 +87,28 @@ const PLAIN: Choices = {
   definiteness: '',
   gender: '',
 };
-const cellKey = (tags: string) => tags.split('.').filter(Boolean).sort().join('.');
+
+const cellKeyCache = new Map<string, string>();
+
+/** Returns `tags` in canonical order. Memoized, because all words share a fixed set of tag strings. */
+function getCellKey(tags: string): string {
+  let key = cellKeyCache.get(tags);
+  if (key === undefined) {
+    key = tags.split('.').filter(Boolean).sort().join('.');
+    cellKeyCache.set(tags, key);
+  }
+  return key;
+}
 
 /** Lays a word's forms out in pages. Rows, columns and pages without a form are left out. */
 export function pagesOf(forms: Form[]): Page[] {
   const cells = new Map<string, Form[]>();
-  for (const form of forms) cells.set(cellKey(form.tags), [...(cells.get(cellKey(form.tags)) ?? []), form]);
+  for (const form of forms)
+    cells.set(getCellKey(form.tags), [...(cells.get(getCellKey(form.tags)) ?? []), form]);
 
   function fill(layout: Layout): Grid {
-    const cell = (row: string, column: string) => cells.get(cellKey(`${layout.tags}.${row}.${column}`)) ?? [];
+    const cell = (row: string, column: string) =>
+      cells.get(getCellKey(`${layout.tags}.${row}.${column}`)) ?? [];
     const columns = layout.columns.filter((column) =>
       layout.rows.some((row) => cell(row, column).length > 0),
     );

@@ -25,13 +25,15 @@ export function EntryScreen() {
   const params = useLocalSearchParams<{ id: string; form?: string }>();
   const { uiLang, targetLang } = useSettings();
   const entry = useEntry(Number(params.id));
-  const related = useDeferredValue(entry?.related);
+  // Content below the first sense is usually off screen, so its rendering is deferred.
+  const deferredEntry = useDeferredValue(entry, null);
   const [language = uiLang, setLanguage] = useState<Language>();
   const [tapped, setTapped] = useState<Tapped>();
   if (entry === null) return <NotFound />;
   if (!entry) return <Screen />;
 
-  const { word, senses, tezaurs } = entry;
+  const { word, tezaurs } = entry;
+  const senses = deferredEntry ? entry.senses : entry.senses.slice(0, 1);
   const view = { language, tapped, onTap: setTapped };
   return (
     <Screen actions={<StarButton word={word} />}>
@@ -57,7 +59,7 @@ export function EntryScreen() {
           {t('entry.machineWritten')}
         </Text>
         {tezaurs.length > 0 && <TezaursView lemma={word.lemma} entries={tezaurs} {...view} />}
-        <WordSection title={t('entry.related')} words={related} />
+        <WordSection title={t('entry.related')} words={deferredEntry?.related} />
       </Scroll>
       {tapped ? (
         <GlossPanel tapped={tapped} onClose={() => setTapped(undefined)} />
