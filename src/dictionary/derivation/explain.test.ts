@@ -14,6 +14,7 @@ const EXPLANATIONS = {
   gludinātājai: 'gludinātāja = gludināt + -tāja (femaleAgent)',
   skūterniekiem: 'skūternieks = skūteris + -nieks (person)',
   telefonistiem: 'telefonists = telefons + -ists (person)',
+  sabojāšanās: 'sabojāšanās = sabojāt + -šanās (action)',
   visgaršīgāk: 'garšīgi = garšīgs + -i (adverb)',
   nesulīgam: 'nesulīgs = ne- + sulīgs',
   bezkartupeļu: 'bezkartupelis = bez- + kartupelis',

@@ -30,7 +30,7 @@ interface Front extends Pick<Explanation, 'prefixes' | 'parts'> {
 
 const LENGTHS = { min: 5, max: 40, part: 3 };
 /** Costs add to the logarithms of the parts' ranks: an extra step must bring far commoner parts. */
-const COST = { prefix: 2, suffix: 2, unusualSuffix: 4, letterOfBase: -0.6 };
+const COST = { prefix: 2, suffix: 2, unusualSuffix: 4, letterOfBase: -0.6, dictionaryForm: -2.5 };
 /** A part with a stem of three letters or fewer fits by chance, unless it is this common. */
 const COMMON_RANK = 6000;
 
@@ -164,6 +164,7 @@ export async function explain(bundle: Bundle, typed: string): Promise<Explanatio
           Math.log(base.n) +
           (derivative ? costOfSuffix(base, derivative) : 0) +
           COST.letterOfBase * stemOf(base).length +
+          (whole.lemma === typed ? COST.dictionaryForm : 0) +
           (asTyped.length > 0 ? 0 : 5);
         if (forms.length === 0 || (best && best.cost <= cost)) continue;
         const suffix = derivative && { kind: derivative.kind, text: derivative.suffix };
