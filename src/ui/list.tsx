@@ -1,7 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useI18n } from '@/i18n/use-i18n';
+
+/** Native only, because the web build of LegendList forwards unknown props to the DOM. */
+const KEYBOARD_PROPS = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } as const });
 
 interface Props<T> {
   items: readonly T[];
@@ -44,7 +48,7 @@ export function List<T>({ items, keyOf, render, header, extraData, topKey, rowHe
       onScroll={hasScrolled ? undefined : () => setHasScrolled(true)}
       recycleItems={false}
       maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       style={{ flex: 1 }}
     />
   );

@@ -97,7 +97,7 @@ test('settings change the language and the theme of Progress', async () => {
   await pressNamed('radio', 'Dark');
   await pressNamed('radio', 'Latviešu');
   await pressNamed('button', 'Atpakaļ');
-  expect(await see('apgūtie vārdi')).toHaveStyle({ color: '#B5AA9A' });
+  expect(await see('apgūtu vārdu')).toHaveStyle({ color: '#B5AA9A' });
 });
 
 test('text shared from another app opens in the reader', async () => {

@@ -2,7 +2,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import { describeGridHeader, PRONOUNS } from '@/i18n/grammar-terms';
 import { useI18n } from '@/i18n/use-i18n';
-import { CASES } from '@/latvian/grammar';
 import type { Form } from '@/latvian/inflection/engine';
 import type { Grid } from '@/latvian/inflection/pages';
 import { Column, Heading } from '@/ui/layout';
@@ -99,7 +98,7 @@ export function GridView({ grid, isMarked }: { grid: Grid; isMarked: (form: Form
 
   return (
     <Column gap="s">
-      {title && <Heading>{t(`tag.${title}`)}</Heading>}
+      {title ? <Heading>{t(`tag.${title}`)}</Heading> : null}
       {groups.map((shown) => (
         <View key={shown.join()} role="table">
           {shown.some(Boolean) && (
