@@ -40,10 +40,21 @@ function bestOf(postings: number[]): number[] {
     );
 }
 
+/** Returns the rows sorted by key, because SQLite inserts fastest in primary-key order. */
+function buildTermRows(kind: number, postingsByKey: Map<string, number[]>): TermRow[] {
+  // Stem and phrase lookups filter their postings afterwards, so the Latvian indexes are never truncated.
+  const isLatvianIndex = kind <= KIND.inPhrase;
+  return [...postingsByKey.keys()].sort().map((key) => {
+    const postings = postingsByKey.get(key) ?? [];
+    return [kind, key, isLatvianIndex || postings.length === 1 ? postings : bestOf(postings)];
+  });
+}
+
+/** All `rows` must have the same kind. */
 function busyPrefixes(rows: TermRow[], length = 1): TermRow[] {
   const groups = Map.groupBy(
     rows.filter(([, key]) => key.length >= length),
-    ([kind, key]) => `${kind} ${key.slice(0, length)}`,
+    ([, key]) => key.slice(0, length),
   );
   return [...groups.values()].flatMap((group): TermRow[] => {
     const [first] = group;
@@ -55,12 +66,14 @@ function busyPrefixes(rows: TermRow[], length = 1): TermRow[] {
 
 /** Builds every index that search reads. Words must be in the order of their `n`. */
 export function indexWords(words: Word[], affixes: Affixes) {
-  const terms = new Map<string, TermRow>();
+  const postingsByKind = new Map<number, Map<string, number[]>>();
   const vocabulary = byLanguage(LANGUAGES, () => new Set<string>());
   function add(kind: number, key: string, packed: number) {
-    const row = terms.get(`${kind} ${key}`);
-    if (row) row[2].push(packed);
-    else if (key) terms.set(`${kind} ${key}`, [kind, key, [packed]]);
+    const postingsByKey = postingsByKind.get(kind) ?? new Map<string, number[]>();
+    postingsByKind.set(kind, postingsByKey);
+    const postings = postingsByKey.get(key);
+    if (postings) postings.push(packed);
+    else if (key) postingsByKey.set(key, [packed]);
   }
 
   function addTranslations(word: Word) {
@@ -100,22 +113,23 @@ export function indexWords(words: Word[], affixes: Affixes) {
   const stemmer = createStemmer(affixes);
   for (const phrase of words.filter(({ lemma, paradigm }) => lemma.includes(' ') && paradigm !== 'abbr')) {
     for (const [place, part] of wordsOf(clean(phrase.lemma)).entries()) {
-      const found = probesFor(stemmer, part).flatMap(([kind, key]) => terms.get(`${kind} ${key}`)?.[2] ?? []);
+      const found = probesFor(stemmer, part).flatMap(
+        ([kind, key]) => postingsByKind.get(kind)?.get(key) ?? [],
+      );
       const candidates = [...new Set(found)].flatMap((packed) => words[wordOfPosting(packed) - 1] ?? []);
       const readings = likeliestFirst(matchCandidates(candidates, part), part).slice(0, 1);
       for (const key of phraseKeys(part, readings)) add(KIND.inPhrase, key, posting(phrase.n, place));
     }
   }
 
-  // A phrase is found only if every one of its words keeps its posting, and so is a stem's word.
-  const rows = [...terms.values()].map(([kind, key, postings]): TermRow => [
-    kind,
-    key,
-    kind <= KIND.inPhrase || postings.length === 1 ? postings : bestOf(postings),
-  ]);
+  const indexes = [...postingsByKind]
+    .sort(([a], [b]) => a - b)
+    .map(([kind, postingsByKey]) => ({ kind, rows: buildTermRows(kind, postingsByKey) }));
   return {
-    terms: rows,
-    busyPrefixes: busyPrefixes(rows.filter(([kind]) => SEARCHED_BY_PREFIX.includes(kind))),
+    terms: indexes.flatMap(({ rows }) => rows),
+    busyPrefixes: indexes
+      .filter(({ kind }) => SEARCHED_BY_PREFIX.includes(kind))
+      .flatMap(({ rows }) => busyPrefixes(rows)),
     vocabulary: LANGUAGES.flatMap((language) =>
       [...Map.groupBy(vocabulary[language], (text) => text.length)].map(([length, texts]) => [
         language,
