@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useI18n } from '@/i18n/use-i18n';
 import { newestFirst } from '@/storage/actions';
+import type { Day } from '@/study/days';
 import { bundledDecks, type Deck } from '@/study/decks';
-import type { CardDirection } from '@/study/leitner';
+import type { CardDirection, CardState } from '@/study/leitner';
 import { planDeck } from '@/study/plan';
-import { tally } from '@/study/progress';
+import { tally, type Tally } from '@/study/progress';
 import { useRows, useServices, useSettings } from './services';
 import { useToday } from './use-today';
 
@@ -66,10 +67,19 @@ export function useCards() {
   );
 }
 
-export function useTally() {
-  const cards = useCards();
-  const today = useToday();
-  return useMemo(() => tally(cards, today), [cards, today]);
+/** Keyed by array identity, so the tab bar and all screens share one pass over the cards. */
+const tallyCache = new WeakMap<readonly CardState[], Tally>();
+
+function getTally(cards: readonly CardState[], today: Day): Tally {
+  const cached = tallyCache.get(cards);
+  if (cached?.today === today) return cached;
+  const computed = tally(cards, today);
+  tallyCache.set(cards, computed);
+  return computed;
+}
+
+export function useTally(): Tally {
+  return getTally(useCards(), useToday());
 }
 
 export function useNewCardsLeft(): number {

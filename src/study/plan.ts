@@ -15,7 +15,7 @@ const dueCards = (cards: readonly CardState[], today: Day): CardState[] =>
     .filter(({ dueAt }) => dueAt <= today)
     .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt) || a.box - b.box);
 
-export const nextDueDay = (cards: readonly CardState[]): Day | undefined =>
+const nextDueDay = (cards: readonly CardState[]): Day | undefined =>
   cards.reduce<Day | undefined>(
     (soonest, { dueAt }) => (soonest && soonest < dueAt ? soonest : dueAt),
     undefined,

@@ -15,6 +15,10 @@ export function tally(cards: readonly CardState[], today: Day) {
     dueByDay.set(day, (dueByDay.get(day) ?? 0) + 1);
   }
   return {
+    today,
+    dueCount: dueByDay.get(today) ?? 0,
+    /** The earliest day with a due card, and never before `today`. */
+    nextDueDay: [...dueByDay.keys()].sort()[0],
     seen,
     mastered,
     /** Cards due on each of seven days. Today's count includes the overdue. */

@@ -1,6 +1,5 @@
 import { useI18n } from '@/i18n/use-i18n';
-import { useCards, useNewCardsLeft } from '@/state/use-study';
-import { nextDueDay } from '@/study/plan';
+import { useNewCardsLeft } from '@/state/use-study';
 import type { Tally } from '@/study/progress';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -10,14 +9,13 @@ import { openReview } from './open-review';
 
 export function DueToday({ tally }: { tally: Tally }) {
   const { t, formatDate } = useI18n();
-  const next = nextDueDay(useCards());
   const left = useNewCardsLeft();
-  const count = tally.week[0]?.count ?? 0;
+  const { dueCount, nextDueDay } = tally;
   const title =
-    count > 0
-      ? t('study.dueToday', { count })
-      : next
-        ? t('study.nothingDue', { date: formatDate(next) })
+    dueCount > 0
+      ? t('study.dueToday', { count: dueCount })
+      : nextDueDay
+        ? t('study.nothingDue', { date: formatDate(nextDueDay) })
         : t('study.begin');
   return (
     <Panel>
@@ -29,7 +27,7 @@ export function DueToday({ tally }: { tally: Tally }) {
           {t('study.newLeft', { count: left })}
         </Text>
       </Column>
-      {count > 0 && (
+      {dueCount > 0 && (
         <Button kind="filled" label={t('study.reviewAll')} onPress={() => openReview({ mode: 'due' })} />
       )}
     </Panel>

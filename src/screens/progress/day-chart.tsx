@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useI18n } from '@/i18n/use-i18n';
@@ -9,7 +10,14 @@ import { useColours } from '@/ui/theme';
 
 const AXIS_WIDTH = 32;
 
-export function DayChart({ days, label }: { days: { day: Day; count: number }[]; label: string }) {
+/** Memoized, because the screen re-renders on every focus change. */
+export const DayChart = memo(function DayChart({
+  days,
+  label,
+}: {
+  days: { day: Day; count: number }[];
+  label: string;
+}) {
   const { formatDate } = useI18n();
   const { accent, rule } = useColours();
   const axis = useTypeface({ size: 'small', tone: 'muted', maxScale: 1 }).style;
@@ -50,4 +58,4 @@ export function DayChart({ days, label }: { days: { day: Day; count: number }[];
       </Row>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useI18n } from '@/i18n/use-i18n';
 import { useWords } from '@/state/use-query';
 import { useCards, useDecks, useTally } from '@/state/use-study';
@@ -15,6 +15,7 @@ import { WordSection } from '@/words/word-section';
 import { Activity } from './activity';
 
 const MISSED_SHOWN = 5;
+const NO_DECKS: never[] = [];
 
 function MostMissed() {
   const { t } = useI18n();
@@ -46,6 +47,8 @@ export function ProgressScreen() {
   const { t } = useI18n();
   const tally = useTally();
   const decks = useDecks();
+  // The missed words and the decks start off screen, so their rendering is deferred.
+  const isFirstRender = useDeferredValue(false, true);
   const started = useMemo(
     () => decks.filter(({ lexemeIds }) => lexemeIds.some((id) => tally.seen.has(id))),
     [decks, tally],
@@ -53,14 +56,14 @@ export function ProgressScreen() {
   return (
     <Screen tab title={t('progress')}>
       <List
-        items={started}
+        items={isFirstRender ? NO_DECKS : started}
         extraData={tally}
         keyOf={({ id }) => id}
         header={
           <Column padded gap="xl">
             <DueToday tally={tally} />
             <Activity tally={tally} />
-            <MostMissed />
+            {!isFirstRender && <MostMissed />}
             <Section title={t('progress.decks')}>
               {started.length === 0 && <Text tone="muted">{t('progress.decks.empty')}</Text>}
             </Section>

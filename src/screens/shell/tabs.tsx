@@ -1,8 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '@/i18n/use-i18n';
-import { useCards } from '@/state/use-study';
-import { useToday } from '@/state/use-today';
+import { useTally } from '@/state/use-study';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { READABLE_WIDTH, SPACE, useColours } from '@/ui/theme';
@@ -18,8 +17,7 @@ const TABS = {
 function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useI18n();
   const colours = useColours();
-  const today = useToday();
-  const due = useCards().filter(({ dueAt }) => dueAt <= today).length;
+  const { dueCount } = useTally();
   return (
     <View
       role="navigation"
@@ -33,13 +31,12 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
           const { label, icon } = TABS[name as keyof typeof TABS];
           const selected = place === state.index;
           const tone = selected ? 'accent' : 'muted';
-          const count = name === 'study' ? due : 0;
+          const count = name === 'study' ? dueCount : 0;
           return (
             <Touch
               key={key}
               role="tab"
               aria-selected={selected}
-
               onPress={() => navigateToTab(key)}
               style={styles.tab}
             >
