@@ -1,4 +1,5 @@
 import { createStemmer } from '@/latvian/inflection/candidate-stems';
+import { createBatchLoader } from './batch-loader';
 import { byLanguage, LANGUAGES, type Language } from './languages';
 import type { Meta, StoredSense } from './schema';
 import type { Entry, Sense, TezaursEntry, Word } from './word';
@@ -26,7 +27,7 @@ const QUERIES = {
   // A prefix that begins many keys has its answer stored, so no scan is long.
   prefix: eachProbe(`${exactIn('busy_prefix')}, (SELECT group_concat(postings) FROM term t
     WHERE kind = p.value ->> 0 AND t.key BETWEEN p.value ->> 1 AND (p.value ->> 1) || char(1114111))`),
-  byPlace: wordsBy('n', '?'),
+  byIndex: wordsBy('n', '?'),
   byId: wordsBy('id', '?'),
   entries: `SELECT json_group_array(json_array(${WORD_JSON}, json(senses), json((${wordsBy('n', 'related')})), json(tezaurs)))
     FROM json_each(?) ids CROSS JOIN word w ON w.id = ids.value CROSS JOIN entry USING (n)`,
@@ -48,12 +49,14 @@ export async function openBundle(sql: Sql) {
   const list = async <T>(query: string, wanted: readonly unknown[]) =>
     wanted.length > 0 ? (JSON.parse(await sql(query, JSON.stringify(wanted))) as T[]) : [];
 
+  const loadWordsByIndex = createBatchLoader<number, Word>((indexes) => list(QUERIES.byIndex, indexes));
+
   return {
     meta,
     stemmer: createStemmer(await meta('affixes')),
-    exact: (probes: Probe[]) => list<number[]>(QUERIES.exact, probes),
+    exact: createBatchLoader<Probe, number[]>((probes) => list(QUERIES.exact, probes)),
     beginning: (probes: Probe[]) => list<number[]>(QUERIES.prefix, probes),
-    wordsAt: (places: Iterable<number>) => list<Word>(QUERIES.byPlace, [...new Set(places)]),
+    wordsAt: (indexes: Iterable<number>) => loadWordsByIndex([...new Set(indexes)]),
     words: (ids: readonly number[]) => list<Word>(QUERIES.byId, ids),
     async entries(ids: readonly number[]): Promise<Entry[]> {
       const rows = await list<[Word, StoredSense[], Word[], TezaursEntry[]]>(QUERIES.entries, ids);
