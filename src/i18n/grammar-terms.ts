@@ -47,7 +47,7 @@ const having = <const T extends string>(tags: string, names: readonly T[]) =>
   names.filter((name) => hasTags(tags, name));
 
 /** Tags in words. Several cases may share one reading: "dative / instrumental plural". */
-export function describeTags(t: Translate, tags: string): string {
+function describeTags(t: Translate, tags: string): string {
   const [verbForm] = having(tags, VERB_FORMS);
   const [person] = having(tags, ['1', '2', '3']);
   const [number = 'none'] = having(tags, ['sg', 'pl']);
