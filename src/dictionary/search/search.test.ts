@@ -16,7 +16,7 @@ const CASES = `
   nav|en|būt|1, jāiet|en|iet|1, gāju|en|iet|1, vislabākajiem|en|labs|2, suņu|en|suns|1, man|ru|es|1, udenim|en|ūdens|1,
   esmu pircis|en|pirkt|1, maaja|en|māja|1, shodien|en|šodien|1, auksto zupu|en|aukstā zupa|1, cik tas maksa|en|cik tas maksā?|1,
   plkst.|en|plkst.|1, aizgāj|en|aiziet|5, nepērka|en|pirkt|3, zin|en|zināt|1, pasau|lt|pasaule|1,
-  pens|en|pildspalva|2, pieno|lt|piens|1, працюю|uk|strādāt|3, u.c.|en|u. c.|1, epasts|en|e-pasts|1, lab dien|en|labdien|1,
+  pens|en|pildspalva|2, pieno|lt|piens|1, працюю|uk|strādāt|3, kalbame|lt|runāt|3, u.c.|en|u. c.|1, epasts|en|e-pasts|1, lab dien|en|labdien|1,
   houses|en|māja|3, went|en|iet|3, children|en|bērns|2, cheaper|en|lēts|3, квартиру|ru|dzīvoklis|2, дня|ru|diena|3, окон|ru|logs|3, кровати|ru|gulta|3,
   квитки|uk|biļete|3, столи|uk|galds|3, днів|uk|diena|3, namuose|lt|māja|3, bilietų|lt|biļete|2`;
 

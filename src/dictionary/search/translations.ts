@@ -49,9 +49,12 @@ function preferring(matches: Match[], test: (spelling: string) => boolean): Matc
   return [...ahead, ...matches.filter((match) => !ahead.includes(match))];
 }
 
+/** A Ukrainian, Russian or folded Lithuanian infinitive suffix, or else the last two letters. */
+const LEMMA_ENDING = /(?:[ую]вати|[ое]вать|[аеиія]т[иь]|[eoy]ti|..?)$/;
+
 /** Returns `lemma` without its ending and any fleeting Cyrillic vowel before it (день, дня). */
 function getInvariantPrefix(lemma: string): string {
-  return lemma.slice(0, -2).replace(/[оеі]$/, '');
+  return lemma.replace(LEMMA_ENDING, '').replace(/[оеі]$/, '');
 }
 
 export interface TranslationMatches {
