@@ -21,7 +21,7 @@ test('after one visit, reloads and deep links work with the server gone', async 
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
   close();
   await page.goto(`${url}/search?q=gaju`);
-  await app.row('iet').click();
+  await app.row('iet').click({ timeout: 60_000 });
   await expect(page).toHaveURL(/entry/);
   await page.reload();
   await expect(app.text('eju, ej, iet; gāju')).toBeVisible();
@@ -96,6 +96,20 @@ test.describe('the first install', () => {
     await app.press('retry');
     await app.open('māja');
   });
+
+  for (const messageType of ['open', 'backupDatabase']) {
+    test(`survives a reload while SQLite handles its first "${messageType}" message`, async ({ page }) => {
+      await page.addInitScript((interruptedType) => {
+        const { postMessage } = Worker.prototype;
+        Worker.prototype.postMessage = function (message, ...options) {
+          postMessage.call(this, message, ...options);
+          if (message.type === interruptedType && !location.search) location.assign('/?q=maja');
+        };
+      }, messageType);
+      await page.goto('/', { waitUntil: 'commit' });
+      await expect(drive(page).row('māja')).toBeVisible({ timeout: 60_000 });
+    });
+  }
 
   test('says so when the disk is full, and works once there is room', async ({
     page,

@@ -1,21 +1,28 @@
-const LOCK = 'databases';
-/** A reloaded page may ask for the lock just before its former self lets go. */
-const PATIENCE_MILLISECONDS = 400;
+import { waitForFileSystem } from './browser-file-system';
 
-let claimed: Promise<void> | undefined;
+const LOCK_NAME = 'databases';
+/** Delays `onWaiting`, because a reloaded page can request the lock just before the previous page releases it. */
+const WAITING_DELAY_MILLISECONDS = 400;
 
-/** Waits until no other tab has the databases, and then holds them until this page closes. */
-export function claimStorage(onWaiting: () => void): Promise<void> {
-  claimed ??= new Promise((resolve, reject) => {
-    const waiting = setTimeout(onWaiting, PATIENCE_MILLISECONDS);
+let lockAcquired: Promise<void> | undefined;
+
+/** Resolves when no other tab holds the lock, and keeps it until this page closes. */
+function acquireTabLock(onWaiting: () => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const waitingTimer = setTimeout(onWaiting, WAITING_DELAY_MILLISECONDS);
     navigator.locks
-      .request(LOCK, () => {
-        clearTimeout(waiting);
-        void navigator.storage.persist();
+      .request(LOCK_NAME, () => {
+        clearTimeout(waitingTimer);
         resolve();
         return new Promise(() => {});
       })
       .catch(reject);
   });
-  return claimed;
+}
+
+export async function claimStorage(onWaiting: () => void): Promise<void> {
+  lockAcquired ??= acquireTabLock(onWaiting);
+  await lockAcquired;
+  void navigator.storage.persist();
+  await waitForFileSystem();
 }
