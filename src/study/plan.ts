@@ -15,7 +15,7 @@ const dueCards = (cards: readonly CardState[], today: Day): CardState[] =>
     .filter(({ dueAt }) => dueAt <= today)
     .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt) || a.box - b.box);
 
-const nextDueDay = (cards: readonly CardState[]): Day | undefined =>
+export const findNextDueDay = (cards: readonly CardState[]): Day | undefined =>
   cards.reduce<Day | undefined>(
     (soonest, { dueAt }) => (soonest && soonest < dueAt ? soonest : dueAt),
     undefined,
@@ -62,7 +62,7 @@ export function chooseCards(
     mode === 'missed' ? mostMissed(all) : [...due.slice(0, REVIEW_SIZE), ...(learning ? fresh : [])];
   if (cards.length > 0) return { cards };
   if (learning && hasUnseen) return { cards, obstacle: { kind: 'limit' } };
-  const next = nextDueDay(seen);
+  const next = findNextDueDay(seen);
   return {
     cards,
     obstacle: next ? { kind: 'nothingDue', next } : { kind: hasUnseen ? 'unstarted' : 'empty' },

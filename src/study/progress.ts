@@ -1,5 +1,6 @@
 import { daysAfter, type Day } from './days';
 import { isMastered, type CardState } from './leitner';
+import { findNextDueDay } from './plan';
 
 /** What the cards say about each word, gathered in one pass. */
 export function tally(cards: readonly CardState[], today: Day) {
@@ -17,8 +18,7 @@ export function tally(cards: readonly CardState[], today: Day) {
   return {
     today,
     dueCount: dueByDay.get(today) ?? 0,
-    /** The earliest day with a due card, and never before `today`. */
-    nextDueDay: [...dueByDay.keys()].sort()[0],
+    nextDueDay: findNextDueDay(cards),
     seen,
     mastered,
     /** Cards due on each of seven days. Today's count includes the overdue. */
