@@ -21,7 +21,7 @@ test('after one visit, reloads and deep links work with the server gone', async 
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
   close();
   await page.goto(`${url}/search?q=gaju`);
-  await app.row('iet').click({ timeout: 60_000 });
+  await app.row('iet').click();
   await expect(page).toHaveURL(/entry/);
   await page.reload();
   await expect(app.text('eju, ej, iet; gāju')).toBeVisible();
